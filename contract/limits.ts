@@ -1,0 +1,17 @@
+/** Text limits count UTF-16 units, as a text box and `String.length` do. */
+export const LIMITS = {
+  text: 2000,
+  chunkBytes: 450,
+  word: 100,
+  topic: 100,
+  chatMessages: 20,
+  userMessage: 1000,
+  tutorMessage: 8000,
+  about: 4000,
+  passageWords: 12,
+  likelyLanguages: 8,
+  imageBytes: 15 * 1024 * 1024,
+  imagePixels: 64_000_000,
+  audioSeconds: 60,
+  audioGraceSeconds: 2,
+} as const;
