@@ -113,3 +113,9 @@ export interface Engines {
 export type EngineSources = {
   [Name in keyof Engines]: EngineSource<Engines[Name]>;
 };
+
+/**
+ * Lends a job its engine: loads it on first use, keeps it loaded while `work`
+ * runs, and throws `not_ready` when it can't be had.
+ */
+export type WithEngine<T> = <R>(work: (engine: T) => Promise<R>) => Promise<R>;
