@@ -1,0 +1,4 @@
+import { runServer } from '../../server/src/run';
+import { testSources } from '.';
+
+await runServer(() => testSources);
