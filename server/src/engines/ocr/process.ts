@@ -1,0 +1,4 @@
+import { hostEngine } from '../isolate';
+import { openEngine } from './engine';
+
+hostEngine(openEngine);

@@ -1,0 +1,38 @@
+/** Rows of RGB bytes. */
+export interface Picture {
+  data: Uint8Array;
+  width: number;
+  height: number;
+}
+
+/** A rectangle around its centre. Its width runs at `angle`, in radians clockwise. */
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  angle: number;
+}
+
+export interface Word {
+  text: string;
+  /** From 0 to 1. */
+  confidence: number;
+  /** Where it lies along its box, in box heights from the left edge. */
+  start: number;
+  end: number;
+}
+
+export interface Line {
+  box: Box;
+  text: string;
+}
+
+export interface LineFinder {
+  find(photo: Picture): Promise<Box[]>;
+}
+
+export interface LineReader {
+  /** The words from left to right, whichever way the script runs. */
+  read(photo: Picture, box: Box): Promise<Word[]>;
+}
