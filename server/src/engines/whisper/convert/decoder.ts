@@ -1,0 +1,72 @@
+import { HEAD_WIDTH, type WhisperConfig } from '../files';
+import type { Graph } from './graph';
+import { layersOf } from './layers';
+import type { WeightReader } from './safetensors';
+
+/**
+ * From new `tokens` and their `positions`, the encoder's `audio.*` and `bias`,
+ * and the keys and values of earlier tokens (`past.*`), to the `logits` of the
+ * token that follows and the longer past (`next.past.*`).
+ */
+export function writeDecoder(
+  graph: Graph,
+  read: WeightReader,
+  config: WhisperConfig,
+) {
+  const layers = layersOf(graph, read);
+  const heads = { num_heads: config.d_model / HEAD_WIDTH };
+  const pair = (name: string) =>
+    [0, 1].map(part => graph.input(`${name}.${part}`));
+  const tokens = graph.input('tokens', 'INT32');
+  const queries = graph.op('Reshape', [tokens, graph.integers(1, 1, -1, 1)]);
+  const bias = graph.op('Expand', [
+    graph.input('bias'),
+    graph.op('Shape', [queries]),
+  ]);
+
+  let x = layers.add(
+    layers.embed(tokens, 'model.decoder.embed_tokens'),
+    layers.embed(
+      graph.input('positions', 'INT32'),
+      'model.decoder.embed_positions',
+    ),
+  );
+  for (let index = 0; index < config.decoder_layers; index++) {
+    const layer = `model.decoder.layers.${index}`;
+    x = layers.attentionBlock(x, `${layer}.self_attn`, (normed, name) => {
+      const [attended, ...past] = graph.opWithOutputs(
+        3,
+        'MultiHeadAttention',
+        [
+          layers.query(normed, name),
+          ...layers.keyAndValue(normed, name),
+          '',
+          '',
+          '',
+          ...pair(`past.${index}`),
+        ],
+        { ...heads, unidirectional: 1 },
+      );
+      past.forEach((value, part) =>
+        graph.output(`next.past.${index}.${part}`, value),
+      );
+      return attended!;
+    });
+    x = layers.attentionBlock(x, `${layer}.encoder_attn`, (normed, name) =>
+      graph.op(
+        'MultiHeadAttention',
+        [layers.query(normed, name), ...pair(`audio.${index}`), '', '', bias],
+        heads,
+      ),
+    );
+    x = layers.feedForwardBlock(x, layer);
+  }
+
+  x = graph.op('Gather', [x, graph.integers(-1)], { axis: 1 });
+  x = layers.norm(x, 'model.decoder.layer_norm');
+  graph.output(
+    'logits',
+    layers.linear(x, 'model.decoder.embed_tokens', { biased: false }),
+  );
+  graph.save();
+}

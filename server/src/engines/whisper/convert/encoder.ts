@@ -1,0 +1,66 @@
+import { HEAD_WIDTH, type WhisperConfig } from '../files';
+import type { Graph } from './graph';
+import { layersOf } from './layers';
+import type { WeightReader } from './safetensors';
+import { spectrogram } from './spectrogram';
+
+/**
+ * From `samples`, and a place in the window (`positions`) and a weight in
+ * attention (`bias`) for each 20 ms of them, to the keys and values that each
+ * decoder layer attends to (`audio.*`).
+ */
+export function writeEncoder(
+  graph: Graph,
+  read: WeightReader,
+  config: WhisperConfig,
+  melFilters: number[][],
+) {
+  const layers = layersOf(graph, read);
+  const heads = config.d_model / HEAD_WIDTH;
+  const positions = graph.input('positions', 'INT32');
+  const length = graph.op('Shape', [positions]);
+  const bias = graph.op('Expand', [
+    graph.input('bias'),
+    graph.op('Concat', [graph.integers(1, 1), length, length], { axis: 0 }),
+  ]);
+
+  let x = spectrogram(graph, graph.input('samples'), melFilters);
+  for (const stride of [1, 2]) {
+    const filter = layers.weightAndBias(`model.encoder.conv${stride}`);
+    x = graph.op('Conv', [x, ...filter], { pads: [1, 1], strides: [stride] });
+    x = graph.op('Gelu', [x]);
+  }
+  x = layers.add(
+    graph.op('Transpose', [x], { perm: [0, 2, 1] }),
+    layers.embed(positions, 'model.encoder.embed_positions'),
+  );
+
+  for (let index = 0; index < config.encoder_layers; index++) {
+    const layer = `model.encoder.layers.${index}`;
+    x = layers.attentionBlock(x, `${layer}.self_attn`, (normed, name) =>
+      graph.op(
+        'MultiHeadAttention',
+        [
+          layers.query(normed, name),
+          ...layers.keyAndValue(normed, name),
+          '',
+          '',
+          bias,
+        ],
+        { num_heads: heads },
+      ),
+    );
+    x = layers.feedForwardBlock(x, layer);
+  }
+  x = layers.norm(x, 'model.encoder.layer_norm');
+
+  const byHead = graph.integers(1, -1, heads, HEAD_WIDTH);
+  for (let index = 0; index < config.decoder_layers; index++) {
+    layers
+      .keyAndValue(x, `model.decoder.layers.${index}.encoder_attn`)
+      .map(value => graph.op('Reshape', [value, byHead]))
+      .map(value => graph.op('Transpose', [value], { perm: [0, 2, 1, 3] }))
+      .forEach((value, part) => graph.output(`audio.${index}.${part}`, value));
+  }
+  graph.save();
+}

@@ -1,0 +1,44 @@
+import { Tokenizer } from '@huggingface/tokenizers';
+import { codeOfLocale, type LanguageCode } from '@wayword/contract/languages';
+import { readJson, type WhisperFiles } from './files';
+
+interface GenerationConfig {
+  decoder_start_token_id: number;
+  eos_token_id: number;
+  no_timestamps_token_id: number;
+  lang_to_id: Record<string, number>;
+  task_to_id: { transcribe: number };
+  suppress_tokens: number[];
+}
+
+export type Vocabulary = ReturnType<typeof readVocabulary>;
+
+export function readVocabulary(files: WhisperFiles) {
+  const config = readJson<GenerationConfig>(files.generation);
+  const tokenizer = new Tokenizer(readJson(files.tokenizer), {});
+  const suppressed = new Set(config.suppress_tokens);
+  const languages = new Map<LanguageCode, number>();
+  for (const [marker, token] of Object.entries(config.lang_to_id)) {
+    const code = codeOfLocale(marker.replace(/[<|>]/g, ''));
+    if (code) {
+      languages.set(code, token);
+    }
+  }
+  return {
+    start: config.decoder_start_token_id,
+    end: config.eos_token_id,
+    noSpeech: config.no_timestamps_token_id - 1,
+    /** Follows the language in a prompt. */
+    task: [config.task_to_id.transcribe, config.no_timestamps_token_id],
+    /** The languages that both Whisper and the app know. */
+    languages,
+    /** What a transcript may hold: its end, and all text but the symbols of captions. */
+    writable: [...Array(config.eos_token_id + 1).keys()].filter(
+      token => !suppressed.has(token),
+    ),
+    toText: (tokens: number[]) =>
+      tokens.length > 0
+        ? tokenizer.decode(tokens, { clean_up_tokenization_spaces: false })
+        : '',
+  };
+}
