@@ -27,9 +27,11 @@ export { hostEngine } from './isolateChild';
 
 /** A step that takes this long has hung, and is keeping the CPU from every engine. */
 const HUNG_STEP_MS = 120_000;
-const TYPESCRIPT_LOADER = pathToFileURL(
-  createRequire(import.meta.url).resolve('tsx'),
-).href;
+/** Lets Node run our sources, from any working folder. */
+export const TYPESCRIPT_FLAGS = [
+  '--import',
+  pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href,
+];
 
 /** `setup` and the replies must survive structured cloning. */
 export async function isolate<Setup, Reply>(
@@ -72,7 +74,7 @@ export async function isolate<Setup, Reply>(
 
 function startChild<Setup, Reply>(entry: URL, setup: Setup, cpu: CpuShare) {
   const child = fork(entry, {
-    execArgv: ['--import', TYPESCRIPT_LOADER],
+    execArgv: TYPESCRIPT_FLAGS,
     env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
     serialization: 'advanced',
     // Out of the server's process group, so that Ctrl-C lets it finish its work.

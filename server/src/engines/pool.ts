@@ -20,6 +20,10 @@ const CPU_WEIGHTS: Record<EngineName, number> = {
   transcribe: 2,
   tutor: 1,
 };
+const ADVICE: Partial<Record<EngineName, string>> = {
+  translate: 'To use another GGUF file, set TRANSLATE_MODEL.',
+  tutor: 'To use another GGUF file, set TUTOR_MODEL.',
+};
 const LOGGED_PERCENT_STEP = 5;
 
 interface PoolSettings {
@@ -54,6 +58,7 @@ export function createEnginePool(
       cpu: cpu.share(CPU_WEIGHTS[name]),
       resident: name === 'translate',
       idleUnloadMs,
+      advice: ADVICE[name],
       onChange(health) {
         const line = `${name}: ${describe(health)}`;
         if (line !== lastLine && !closing.signal.aborted) {

@@ -9,8 +9,8 @@ import type {
   WithEngine,
 } from './types';
 
-/** A failed load may have been a passing lack of memory, so it is tried again. */
-const RETRY_LOAD_MS = 60_000;
+/** A failed load is tried again, since memory or a remote server may have come back. */
+const RETRY_LOAD_MS = 30_000;
 
 interface SlotOptions<T extends Engine> {
   source: EngineSource<T>;
@@ -19,6 +19,8 @@ interface SlotOptions<T extends Engine> {
   resident: boolean;
   /** Zero never unloads. */
   idleUnloadMs: number;
+  /** Another way out, told when the model can't be had. */
+  advice?: string;
   onChange: (health: EngineHealth) => void;
 }
 
@@ -35,6 +37,7 @@ export function createSlot<T extends Engine>({
   cpu,
   resident,
   idleUnloadMs,
+  advice = '',
   onChange,
 }: SlotOptions<T>) {
   let health: EngineHealth = { state: 'loading', model: source.model };
@@ -125,7 +128,8 @@ export function createSlot<T extends Engine>({
       try {
         prepared = await source.prepare(models);
       } catch (error) {
-        return report({ state: 'failed', reason: reasonOf(error) });
+        const reason = `${reasonOf(error)} ${advice}`.trim();
+        return report({ state: 'failed', reason });
       }
       if (resident) {
         withEngine(async () => {}).catch(() => {});

@@ -19,11 +19,6 @@ import { replies, STREAMS } from './openapi';
 import { respond, respondOrStream } from './respond';
 import type { JobRoutes } from './types';
 
-const answerableChat = chatRequest.refine(
-  ({ messages }) => messages.at(-1)?.role === 'user',
-  { path: ['messages'], error: 'must end with a message from the user' },
-);
-
 /** The routes that take JSON. */
 export const textRoutes: JobRoutes = async (app, { slots, queue }) => {
   const withTranslator = slots.translate.withEngine;
@@ -68,7 +63,7 @@ export const textRoutes: JobRoutes = async (app, { slots, queue }) => {
     schema: {
       summary: 'Ask the tutor',
       description: STREAMS,
-      body: answerableChat,
+      body: chatRequest,
       response: replies(chatReply),
     },
     handler: ({ body }, reply) =>
