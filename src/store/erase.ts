@@ -1,0 +1,35 @@
+import { RECORD_KINDS } from '../types/records';
+import { loadRecords } from './records';
+import { dataErased } from './reducer';
+import { followEngines } from './server';
+import { changeSettings } from './settings';
+import { showToast } from './slices/toast';
+import type { AppThunk } from './types';
+
+/** Deletes every record, recent language, temporary file and reply under way. Settings stay. */
+export const deleteAllData =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _, { storage, tasks, clearTemporaryFiles }) => {
+    // A load that ended later would bring its records back.
+    await dispatch(loadRecords(...RECORD_KINDS));
+    tasks.cancelAll();
+    // Cancelled work may save what it has so far; let it, so that that is erased too.
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    dispatch(dataErased());
+    try {
+      await Promise.all([
+        storage.erase(),
+        clearTemporaryFiles(),
+        dispatch(changeSettings({ recentLanguages: [] })),
+      ]);
+      dispatch(showToast({ message: 'All data deleted' }));
+    } catch {
+      dispatch(
+        showToast({
+          message: "Couldn't delete everything",
+          detail: 'Restart Wayword and try again.',
+        }),
+      );
+    }
+    dispatch(followEngines());
+  };

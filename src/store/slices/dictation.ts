@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const dictationSlice = createSlice({
+  name: 'dictation',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const phrasebookSlice = createSlice({
+  name: 'phrasebook',
+  initialState: {},
+  reducers: {},
+});

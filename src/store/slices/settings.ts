@@ -1,0 +1,16 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { defaultSettings } from '../../settings/defaults';
+import type { Settings } from '../../types/settings';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: defaultSettings('en'),
+  reducers: {
+    settingsChanged: (
+      state,
+      { payload }: PayloadAction<Partial<Settings>>,
+    ) => ({ ...state, ...payload }),
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const studySlice = createSlice({
+  name: 'study',
+  initialState: {},
+  reducers: {},
+});
