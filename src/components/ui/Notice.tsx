@@ -1,0 +1,57 @@
+import Info from 'lucide-react-native/icons/info';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corner, space, useColors } from '../../theme';
+import AppText from './AppText';
+import Icon, { type Glyph } from './Icon';
+import type { TintedTone } from './IconTile';
+import Inline from './Inline';
+
+interface Props {
+  message: string;
+  glyph?: Glyph;
+  tone?: TintedTone;
+  /** Runs from edge to edge, as a banner. */
+  flush?: boolean;
+  /** Stands under the message: a button, or a meter. */
+  children?: ReactNode;
+}
+
+/** A message that stays in view for as long as it is true. */
+export default memo(function Notice({
+  message,
+  glyph = Info,
+  tone = 'warning',
+  flush,
+  children,
+}: Props) {
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.notice,
+        flush && styles.flush,
+        { backgroundColor: colors[`${tone}Tint`] },
+      ]}
+    >
+      <Inline aria-live="polite">
+        <Icon glyph={glyph} tone={tone} size={16} />
+        <AppText variant="small" tone={tone} style={styles.message}>
+          {message}
+        </AppText>
+      </Inline>
+      {children}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  notice: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: corner.md,
+  },
+  flush: { paddingVertical: space.sm, borderRadius: 0 },
+  message: { flex: 1 },
+});

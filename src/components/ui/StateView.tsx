@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import AppText from './AppText';
+import Button from './Button';
+import type { Glyph } from './Icon';
+import IconTile, { type TintedTone } from './IconTile';
+import Spinner from './Spinner';
+
+interface Props {
+  message: string;
+  /** With none, a spinner shows. */
+  glyph?: Glyph;
+  tone?: TintedTone;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An empty, loading, offline or error state: an icon, one sentence, one action. */
+export default memo(function StateView({
+  message,
+  glyph,
+  tone,
+  action,
+}: Props) {
+  return (
+    <View style={styles.state}>
+      {glyph ? <IconTile glyph={glyph} tone={tone} large /> : <Spinner large />}
+      <AppText tone="secondary" centred style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.message} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    minHeight: 280,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    padding: space.xxl,
+  },
+  message: { maxWidth: '100%' },
+});
