@@ -1,0 +1,23 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
+import type { Toast } from '../../store/slices/toast';
+import { AppText, Button, Notice } from '../ui';
+
+interface Props {
+  failure: Toast;
+  onRetry?: () => void;
+}
+
+/** A failed call, shown in place of its answer. */
+export default memo(function FailureNotice({ failure, onRetry }: Props) {
+  return (
+    <Notice glyph={TriangleAlert} message={failure.message}>
+      {!!failure.detail && (
+        <AppText variant="small" tone="warning">
+          {failure.detail}
+        </AppText>
+      )}
+      {onRetry && <Button label="Retry" onPress={onRetry} />}
+    </Notice>
+  );
+});

@@ -1,0 +1,45 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo } from 'react';
+import { useLinks, type LanguageRequest } from '../../hooks/useLinks';
+import { sourceLabel } from '../../text/labels';
+import { corner, space, themedStyles } from '../../theme';
+import { AppText, Icon, Tappable } from '../ui';
+
+/** Shows a language and opens the picker. It fills its share of a row. */
+export default memo(function LanguagePill(request: LanguageRequest) {
+  const styles = useStyles();
+  const { pickLanguage } = useLinks();
+  const name = sourceLabel(request.selected);
+  return (
+    <Tappable
+      aria-label={`${request.title}: ${name}`}
+      onPress={() => pickLanguage(request)}
+      style={styles.pill}
+    >
+      <AppText
+        variant="strong"
+        centred
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      >
+        {name}
+      </AppText>
+      <Icon glyph={ChevronDown} tone="secondary" size={16} />
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  pill: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: corner.pill,
+    backgroundColor: colors.field,
+  },
+  name: { flexShrink: 1 },
+}));

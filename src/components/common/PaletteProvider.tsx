@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { useSetting } from '../../hooks/useSetting';
+import { dark, light, PaletteContext } from '../../theme';
+
+export default function PaletteProvider({ children }: { children: ReactNode }) {
+  const system = useColorScheme();
+  const appearance = useSetting('appearance');
+  const isDark = (appearance === 'system' ? system : appearance) === 'dark';
+  return (
+    <PaletteContext value={isDark ? dark : light}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </PaletteContext>
+  );
+}

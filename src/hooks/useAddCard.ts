@@ -1,0 +1,3 @@
+import { useLinks } from './useLinks';
+
+export const useAddCard = () => useLinks().editCard;

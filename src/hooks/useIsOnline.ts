@@ -1,0 +1,3 @@
+import { useAppSelector } from '../store/hooks';
+
+export const useIsOnline = () => useAppSelector(state => state.status.isOnline);

@@ -1,0 +1,5 @@
+import TabPage from '../components/common/TabPage';
+
+export default function ChatsScreen() {
+  return <TabPage title="AI Bot">{null}</TabPage>;
+}

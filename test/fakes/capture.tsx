@@ -1,0 +1,3 @@
+export const fakeCapture = () => ({
+  recognizer: { release: jest.fn(async () => {}) },
+});

@@ -1,0 +1,1 @@
+export const fakeDocuments = () => ({ save: jest.fn(async () => true) });
