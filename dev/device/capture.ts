@@ -1,0 +1,5 @@
+import type { CaptureServices } from '../../src/services/capture';
+
+export const capture: CaptureServices = {
+  recognizer: { release: async () => {} },
+};
