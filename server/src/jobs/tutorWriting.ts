@@ -1,7 +1,11 @@
 import type { Generation, Generator, Sampling } from '../engines/types';
 
 /** Gemma's advised top-p and top-k, but cooler than its advised 1: learners copy its slips. */
-const SAMPLING: Sampling = { temperature: 0.7, topP: 0.95, topK: 64 };
+export const TUTOR_SAMPLING: Sampling = {
+  temperature: 0.7,
+  topP: 0.95,
+  topK: 64,
+};
 
 /**
  * Lets the tutor write until it ends, or until `isEnough`, which sees all the
@@ -16,7 +20,7 @@ export async function writeUntil(
   let text = '';
   try {
     const generated = await generator.generate({
-      ...SAMPLING,
+      ...TUTOR_SAMPLING,
       ...generation,
       signal: AbortSignal.any([generation.signal, enough.signal]),
       onText(piece) {

@@ -6,7 +6,7 @@ import { writeUntil } from '../tutorWriting';
 import { createLoopGuard } from './loopGuard';
 import { chatPrompt } from './prompt';
 
-const MAX_TOKENS = 512;
+export const MAX_REPLY_TOKENS = 512;
 const TRIES = 2;
 
 /** Drops the oldest messages until the rest fit beside the instruction and `about`. */
@@ -14,7 +14,7 @@ async function fittingPrompt(generator: Generator, request: ChatRequest) {
   for (const oldest of request.messages.keys()) {
     const messages = request.messages.slice(oldest);
     const prompt = chatPrompt({ ...request, messages });
-    if (await generator.fits(prompt, MAX_TOKENS)) {
+    if (await generator.fits(prompt, MAX_REPLY_TOKENS)) {
       return prompt;
     }
   }
@@ -33,14 +33,15 @@ async function streamReply(
   let sent = '';
   // An update with no new text still tells the app that the tutor is at work.
   const sendUpTo = (reply: string) => {
-    const shown = /[\p{L}\p{N}]/u.test(reply) ? reply.trim() : '';
-    onUpdate?.({ text: shown.slice(sent.length) });
-    sent = shown;
+    if (/[\p{L}\p{N}]/u.test(reply)) {
+      onUpdate?.({ text: reply.trim().slice(sent.length) });
+      sent = reply.trim();
+    }
   };
 
   const { text, cutOff } = await writeUntil(
     generator,
-    { prompt, maxTokens: MAX_TOKENS, signal },
+    { prompt, maxTokens: MAX_REPLY_TOKENS, signal },
     written => {
       const { settled, isLoop } = inspect(written);
       sendUpTo(settled);

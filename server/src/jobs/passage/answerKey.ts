@@ -1,21 +1,21 @@
 import type { LanguageCode } from '@wayword/contract/languages';
 import { sumBy } from 'es-toolkit';
 import type { Draft } from './draft';
-import { sentencesOf, wordsOf } from './prose';
+import { sentencesOf, foldedWords } from './prose';
 
 /** Good wrong choices echo the passage, so a sentence states one only with this share of its words. */
 const STATED = 0.75;
 /** How much better supported a wrong choice must be, on a scale of 0 to 1. */
 const MARGIN = 0.3;
 
-/** The start of a word stands for all its forms. Hiragana is mostly grammar. */
+const JAPANESE_GRAMMAR =
+  /(?<=\p{sc=Han})\p{sc=Hiragana}+$|^\p{sc=Hiragana}{1,2}$/u;
+
+/** The start of a word stands for all its forms. */
 const stemsOf = (text: string, lang: LanguageCode) =>
-  wordsOf(text, lang)
+  foldedWords(text, lang)
     .map(word =>
-      word
-        .replace(/\p{Script=Hiragana}/gu, '')
-        .normalize('NFD')
-        .slice(0, 5),
+      word.replace(JAPANESE_GRAMMAR, '').normalize('NFD').slice(0, 5),
     )
     .filter(Boolean);
 

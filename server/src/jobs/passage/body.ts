@@ -11,9 +11,10 @@ import {
   lacksFullStops,
   partsOf,
   sentencesOf,
-  wordsOf,
+  foldedWords,
 } from './prose';
 import type { Step } from './step';
+import { withTopic } from './topics';
 
 const MIN_WORDS = 80;
 const MAX_WORDS = 150;
@@ -21,7 +22,8 @@ const ROUNDS = 4;
 /** Room for scripts that take many tokens a word; the word count stops the rest sooner. */
 const MAX_TOKENS = 1000;
 
-const PREAMBLE = /^.{0,120}[:：]\s*\n/;
+/** "Here is your story:", or the task said back. */
+const PREAMBLE = /^(.{0,120}[:：]|.*CEFR.*)\s*\n/;
 const HEADING_OR_BULLET = /^ *(#.*|\*\*[^*\n]*\*\* *$|-{3,}|\d+\. |\* )/gm;
 const ENDS_IN_A_MARK = /\p{P}$/u;
 
@@ -42,7 +44,7 @@ function storySentences({ text, cutOff }: Generated, lang: LanguageCode) {
 function extend(body: string, sentences: Segment[], lang: LanguageCode) {
   let text = body && `${body}\n\n`;
   for (const sentence of sentences) {
-    if (wordsOf(text + sentence.text, lang).length > MAX_WORDS) {
+    if (foldedWords(text + sentence.text, lang).length > MAX_WORDS) {
       break;
     }
     if (!text.includes(sentence.text)) {
@@ -57,7 +59,7 @@ export function bodyFault(body: string, lang: LanguageCode) {
   if (!partsOf(body, 2, lang).every(half => isInLanguage(half, lang))) {
     return 'language';
   }
-  const { length } = wordsOf(body, lang);
+  const { length } = foldedWords(body, lang);
   return length < MIN_WORDS || length > MAX_WORDS ? 'length' : undefined;
 }
 
@@ -67,14 +69,15 @@ export async function writeBody(
   { generator, signal, report }: Step,
 ) {
   const { lang } = request;
+  const task = withTopic(request);
   let body = '';
   for (let round = 0; round < ROUNDS; round++) {
-    const wordsBefore = wordsOf(body, lang).length;
+    const wordsBefore = foldedWords(body, lang).length;
     const story = await writeUntil(
       generator,
-      { prompt: storyPrompt(request, body), maxTokens: MAX_TOKENS, signal },
+      { prompt: storyPrompt(task, body), maxTokens: MAX_TOKENS, signal },
       text => {
-        const words = wordsBefore + wordsOf(text, lang).length;
+        const words = wordsBefore + foldedWords(text, lang).length;
         report(words / MAX_WORDS);
         return words > MAX_WORDS;
       },

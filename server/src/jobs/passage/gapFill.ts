@@ -5,11 +5,13 @@ import { findOwnWords } from '@wayword/contract/ownWords';
 import { shuffle } from 'es-toolkit';
 import { splitIntoTokens } from '../../text/words';
 import type { Draft } from './draft';
-import { sentencesOf, wordsOf } from './prose';
+import { sentencesOf, foldedWords } from './prose';
 
 export const GAP = '_____';
 /** In words. A shorter sentence gives the reader nothing to go by. */
 const SHORTEST_SENTENCE = 4;
+/** A very long sentence is asked about in parts. */
+const SENTENCE_OR_CLAUSE = /.{80,}?[,;،] (?=.{50})|.+/gu;
 const OWN_WORD_BONUS = 100;
 
 /** A word or phrase that could be left out of its sentence. */
@@ -56,8 +58,8 @@ function gapsIn(sentence: string, words: string[], lang: LanguageCode): Gap[] {
         text,
         key: foldCase(text, lang),
         neighbours: [
-          wordsOf(before, lang).at(-1),
-          wordsOf(after, lang)[0],
+          foldedWords(before, lang).at(-1),
+          foldedWords(after, lang)[0],
         ].join(),
         worth: substanceOf(text) + ('word' in range ? OWN_WORD_BONUS : 0),
       };
@@ -105,7 +107,8 @@ export function gapFillDrafts(
   lang: LanguageCode,
 ): Draft[] {
   const gaps = sentencesOf(body, lang)
-    .flatMap(({ text }) => gapsIn(text, words, lang))
+    .flatMap(({ text }) => text.match(SENTENCE_OR_CLAUSE) ?? [])
+    .flatMap(sentence => gapsIn(sentence.trim(), words, lang))
     .sort((a, b) => b.worth - a.worth);
   const chosen: Gap[] = [];
   for (const gap of gaps) {
@@ -113,7 +116,7 @@ export function gapFillDrafts(
       !chosen.some(
         ({ sentence, key }) => sentence === gap.sentence || key === gap.key,
       ) &&
-      !wordsOf(gap.question, lang).includes(gap.key)
+      !foldedWords(gap.question, lang).includes(gap.key)
     ) {
       chosen.push(gap);
     }

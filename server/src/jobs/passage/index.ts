@@ -23,7 +23,7 @@ export function writePassage(
     const step = (start: number, end: number): Step => ({
       generator,
       signal,
-      report(share) {
+      report(share = 0) {
         progress = Math.max(
           progress,
           start + Math.min(share, 1) * (end - start),

@@ -1,10 +1,6 @@
 import type { PassageRequest } from '@wayword/contract/api';
 import type { Level } from '@wayword/contract/fields';
-import {
-  languageName,
-  languageOf,
-  type LanguageCode,
-} from '@wayword/contract/languages';
+import { languageName, type LanguageCode } from '@wayword/contract/languages';
 import type { Turn } from '../../engines/types';
 
 /** A small model follows a description better than the name of a level. */
@@ -14,6 +10,13 @@ const STYLES: Record<Level, string> = {
   B1: 'linked sentences that give reasons and opinions, and familiar vocabulary',
   B2: 'complex sentences, varied tenses, and some abstract vocabulary',
   C1: 'long, layered sentences, idioms, and precise, uncommon vocabulary',
+};
+
+/** These measure a text in characters; each comes to about 110 words. */
+const LENGTHS: Partial<Record<LanguageCode, string>> = {
+  ja: '270 characters',
+  zh: '200 characters',
+  'zh-Hant': '200 characters',
 };
 
 const user = (...lines: (string | false | undefined)[]): Turn => ({
@@ -27,13 +30,11 @@ export function storyPrompt(
   soFar: string,
 ): Turn[] {
   const name = languageName(lang);
-  const length = languageOf(lang).scripts.includes('Han')
-    ? '200 characters'
-    : '110 words';
+  const length = LENGTHS[lang] ?? '110 words';
   const task = user(
     `Write a story in ${name} of about ${length}, at CEFR level ${level}.`,
     `Use ${STYLES[level]}.`,
-    topic?.trim() && `The story is about ${JSON.stringify(topic)}.`,
+    topic && `The story is about ${JSON.stringify(topic)}.`,
     words.length > 0 &&
       `Use each of these words naturally: ${words.map(word => JSON.stringify(word)).join(', ')}.`,
     `Give only the story, in plain ${name} prose, with no title, translation or notes.`,
@@ -60,15 +61,18 @@ export const questionPrompt = (
   aboutPassage(
     body,
     `Write one reading question in ${languageName(lang)}, in words no harder than the story's.`,
-    'Reply in JSON with "question", its short right "answer", and three "wrong" answers.',
-    'The wrong answers are of the same kind and length as the right one, but false in the story.',
+    'Reply in JSON with "question", its right "answer", and three "wrong" answers.',
+    'All four are of one kind and at most eight words long. The wrong ones are false in the story.',
     `Ask about this part: ${part}`,
   );
 
-export const verdictPrompt = (body: string, question: string, choice: string) =>
+export const verdictPrompt = (
+  body: string,
+  { question, choice, claim }: Record<'question' | 'choice' | 'claim', string>,
+) =>
   aboutPassage(
     body,
-    'According to the story, is this answer to the question right? Reply true or false.',
     `Question: ${question}`,
-    `Answer: ${choice}`,
+    `A student answers: ${choice}`,
+    `According to the story, is the student ${claim}? Reply "yes" or "no".`,
   );

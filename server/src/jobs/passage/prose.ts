@@ -34,13 +34,18 @@ export function partsOf(body: string, count: number, lang: LanguageCode) {
 }
 
 /** The words that the reader can tap, in lower case. */
-export const wordsOf = (text: string, lang: LanguageCode) =>
+export const foldedWords = (text: string, lang: LanguageCode) =>
   splitIntoTokens(text, lang)
     .filter(token => token.isWord)
     .map(token => foldCase(token.text, lang));
 
+/** A few sentences of these two are often the same, word for word. */
+const TWINS: LanguageCode[] = ['id', 'ms'];
+
 export const isInLanguage = (text: string, lang: LanguageCode) =>
-  detectLanguage(text, [lang]) === lang;
+  (TWINS.includes(lang) ? TWINS : [lang]).includes(
+    detectLanguage(text, [lang]),
+  );
 
 /** Models mix the two Chinese scripts, and use Markdown though told not to. */
 export function asPlainText(written: string, lang: LanguageCode) {

@@ -4,6 +4,6 @@ import type { Generator } from '../../engines/types';
 export interface Step {
   generator: Generator;
   signal: AbortSignal;
-  /** Takes the share of the step that is done. Call it often: the app gives up on a silent server. */
-  report(share: number): void;
+  /** Call it often, with the share of the step done if known: the app gives up on a silent server. */
+  report(share?: number): void;
 }
