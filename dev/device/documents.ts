@@ -1,6 +1,27 @@
 import type { Documents } from '../../src/services/documents';
 
+const chooseFile = () =>
+  new Promise<File | undefined>(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+    input.click();
+  });
+
 export const documents: Documents = {
+  async pick(maxBytes) {
+    const file = await chooseFile();
+    return (
+      file && {
+        name: file.name,
+        bytes:
+          file.size > maxBytes
+            ? undefined
+            : new Uint8Array(await file.arrayBuffer()),
+      }
+    );
+  },
+
   async save({ name, mimeType, text }) {
     const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
     Object.assign(document.createElement('a'), {
