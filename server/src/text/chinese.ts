@@ -1,19 +1,17 @@
 import { Converter } from 'opencc-js';
+import { memoize } from './memoize';
 
-export type ChineseCode = 'zh' | 'zh-Hant';
+type ChineseCode = 'zh' | 'zh-Hant';
 
 export const isChinese = (lang: string): lang is ChineseCode =>
   lang === 'zh' || lang === 'zh-Hant';
 
-const DIRECTIONS = {
-  zh: { from: 'tw', to: 'cn' },
-  'zh-Hant': { from: 'cn', to: 'tw' },
-} as const;
-
-const converters: Partial<Record<ChineseCode, (text: string) => string>> = {};
+const converterTo = memoize((script: ChineseCode) =>
+  Converter(
+    script === 'zh' ? { from: 'tw', to: 'cn' } : { from: 'cn', to: 'tw' },
+  ),
+);
 
 /** Changes the characters, never the wording. */
-export function toChineseScript(text: string, script: ChineseCode): string {
-  converters[script] ??= Converter(DIRECTIONS[script]);
-  return converters[script](text);
-}
+export const toChineseScript = (text: string, script: ChineseCode): string =>
+  converterTo(script)(text);

@@ -1,15 +1,69 @@
-import { LANGUAGE_CODES } from '@wayword/contract/languages';
-import type { LanguageCode } from '@wayword/contract/languages';
-import { isWrittenIn } from '@wayword/contract/scripts';
-import { eld } from 'eld/medium';
+import { AUTO, LANGUAGES } from '@wayword/contract/languages';
+import type { LanguageCode, SourceCode } from '@wayword/contract/languages';
+import { scriptsIn } from '@wayword/contract/scripts';
+import { languageOfGreeting } from './detection/greetings';
+import { scoreByCharacters } from './detection/han';
+import { scoreByStatistics } from './detection/statistics';
+import { separateLiterals } from './literals';
 
+const WIDESPREAD = 'en es fr de it pt id ru ar hi zh'.split(' ');
+
+/** Head starts for a single word. They shrink as the text grows. */
+const HEAD_START = { likely: 2, widespread: 0.7 };
+
+/** The script that a text is written in, whatever names and terms it quotes. */
+export function mainScript(text: string) {
+  // Names and brands in Latin letters turn up in every language, so each counts as one letter.
+  // A Chinese character counts as two.
+  const scripts = scriptsIn(
+    text
+      .replace(/[A-Z]\p{Script=Latin}+/gu, 'A')
+      .replace(/\p{Script=Han}/gu, '$&$&'),
+  );
+  return scripts[0] === 'Han' && scripts.includes('Kana') ? 'Kana' : scripts[0];
+}
+
+/** Always a language whose script the text uses. In doubt, a `likely` one wins. */
 export function detectLanguage(
   text: string,
   likely: readonly LanguageCode[] = [],
 ): LanguageCode {
-  const scores = eld.detect(text).getScores();
-  const [best] = [...likely, ...LANGUAGE_CODES]
-    .filter(lang => isWrittenIn(text, lang))
-    .sort((a, b) => (scores[b] ?? 0) - (scores[a] ?? 0));
-  return best ?? likely[0] ?? 'en';
+  const { prose } = separateLiterals(text.normalize('NFKC'));
+  const script = mainScript(prose) ?? mainScript(text);
+  if (!script) {
+    return likely[0] ?? 'en';
+  }
+  const candidates = LANGUAGES.filter(({ scripts }) =>
+    scripts.includes(script),
+  ).map(({ code }) => code);
+  const words = prose
+    .split(/\s+/)
+    .filter(word => scriptsIn(word).includes(script));
+  const fit = (script === 'Han' ? scoreByCharacters : scoreByStatistics)(
+    words.join(' '),
+  );
+  const doubt = 1 / Math.max(1, words.length);
+  const scores = candidates.map(
+    lang =>
+      fit(lang) +
+      doubt *
+        Math.max(
+          HEAD_START.likely * Number(likely.includes(lang)),
+          HEAD_START.widespread * Number(WIDESPREAD.includes(lang)),
+        ),
+  );
+  return (
+    languageOfGreeting(prose) ??
+    (candidates[scores.indexOf(Math.max(...scores))] as LanguageCode)
+  );
 }
+
+/** The language that a request names, or else the one that its text is in. */
+export const resolveSource = (request: {
+  text: string;
+  source: SourceCode;
+  likely?: LanguageCode[];
+}) =>
+  request.source === AUTO
+    ? detectLanguage(request.text, request.likely)
+    : request.source;

@@ -1,0 +1,98 @@
+import type { LanguageCode } from '@wayword/contract/languages';
+import { impliedNumbers, quantitiesIn } from '../../text/numbers/quantities';
+import type { Quantity } from '../../text/numbers/quantities';
+import { spellsNumbers } from '../../text/numbers/spell';
+
+interface Side {
+  text: string;
+  lang: LanguageCode;
+}
+
+/** Translators turn these into metric units. */
+const IMPERIAL: [RegExp, (value: number) => number][] = [
+  [/([\d,.]+)[ -]?(?:miles?|mph)\b/gi, miles => miles * 1.609],
+  [/([\d,.]+)[ -]?(?:feet|foot|ft)\b/gi, feet => feet * 0.3048],
+  [/([\d,.]+)[ -]?inch/gi, inches => inches * 2.54],
+  [/([\d,.]+) ?(?:°F|degrees Fahrenheit)/gi, degrees => (degrees - 32) / 1.8],
+];
+const ROUNDING = 0.04;
+
+/** Above this, a number can't be a word such as "both" or "Monday" put in digits. */
+const SMALL = 12;
+
+const valuesOf = (quantities: Quantity[]) =>
+  quantities.flatMap(({ readings }) => [...new Set(readings.flat())]);
+
+/** The quantities that `values` can't account for. Each value serves once. */
+function unmatched(quantities: Quantity[], values: number[]) {
+  const left = [...values];
+  const digitsFirst = quantities.toSorted(
+    (a, b) => Number(b.inDigits) - Number(a.inDigits),
+  );
+  return digitsFirst.filter(({ readings }) => {
+    const match = readings.find(reading =>
+      reading.every(value => left.includes(value)),
+    );
+    new Set(match).forEach(value => left.splice(left.indexOf(value), 1));
+    return !match;
+  });
+}
+
+/** Both numbers of each imperial measure in `text` that `others` gives in metric. */
+function conversions(text: string, others: Quantity[]) {
+  return IMPERIAL.flatMap(([unit, toMetric]) =>
+    [...text.matchAll(unit)].flatMap(([, digits = '']) => {
+      const value = Number(digits.replaceAll(',', ''));
+      const metric = valuesOf(others).find(
+        other => Math.abs(other / toMetric(value) - 1) < ROUNDING,
+      );
+      return metric ? [value, metric] : [];
+    }),
+  );
+}
+
+/** Says whether a translation has surely, or only perhaps, changed a number. */
+export function compareNumbers(
+  source: Side,
+  result: Side,
+): 'changed' | 'unclear' | undefined {
+  const before = quantitiesIn(source.text, source.lang);
+  const after = quantitiesIn(result.text, result.lang);
+  if (before.length + after.length === 0) {
+    return undefined;
+  }
+  const converted = [
+    ...conversions(source.text, after),
+    ...conversions(result.text, before),
+  ];
+  const missing = (
+    quantities: Quantity[],
+    others: Quantity[],
+    { text, lang }: Side,
+  ) =>
+    unmatched(quantities, [
+      ...valuesOf(others),
+      ...impliedNumbers(text, lang),
+      ...converted,
+    ]);
+  // "One" comes and goes with the article.
+  const isOne = (quantity: Quantity) => valuesOf([quantity]).join() === '1';
+  const lost = missing(before, after, result).filter(
+    each => each.inDigits || !isOne(each),
+  );
+  const gained = missing(after, before, source).filter(each => !isOne(each));
+  const newDigits = gained.filter(
+    ({ inDigits, isTime }) => inDigits && !isTime,
+  );
+  if (
+    lost.some(({ inDigits }) => inDigits) ||
+    valuesOf(newDigits).some(
+      value => lost.length > 0 || (value > SMALL && spellsNumbers(source.lang)),
+    )
+  ) {
+    return 'changed';
+  }
+  return gained.some(({ inDigits }) => inDigits || lost.length > 0)
+    ? 'unclear'
+    : undefined;
+}

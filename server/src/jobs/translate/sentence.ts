@@ -1,0 +1,120 @@
+import { ApiError } from '@wayword/contract/errors';
+import { writesSpaces } from '@wayword/contract/scripts';
+import { gapIn } from '@wayword/contract/sentences';
+import type { TranslationTask } from '../../engines/types';
+import { cutAround, findLiterals, spansOf } from '../../text/literals';
+import {
+  NOTHING_HIDDEN,
+  NUMBERS_HIDDEN,
+  PLAIN,
+  REPHRASED,
+  findLiteralsAndNumbers,
+  sampled,
+} from './attempt';
+import type { Ask, Attempt, Way } from './attempt';
+import { FAULTS, checkTranslation } from './checks';
+import type { Fault } from './checks';
+import { reword } from './wording';
+
+const ON_DOUBT = [REPHRASED];
+const ON_FAULT = [
+  NOTHING_HIDDEN,
+  NUMBERS_HIDDEN,
+  REPHRASED,
+  sampled(1, 0.7),
+  sampled(2, 0.7),
+];
+
+const CLAUSE_END = /[,;:،]\s|[，；：]|\s[–—-]\s/g;
+
+export const isUsable = ({ finding }: Attempt) => !finding || finding.isDoubt;
+
+/** The first that is faultless, or else the first that may be right. */
+const best = (attempts: Attempt[]) =>
+  attempts.find(({ finding }) => !finding) ?? attempts.find(isUsable);
+
+/** Leaves out the ways that would only repeat the first question. */
+function newWays({ text, target }: TranslationTask, ways: Way[]) {
+  const asked = (way: Way) => reword(text, target, way.steps).text;
+  return ways.filter(way => way.sampling || asked(way) !== asked(PLAIN));
+}
+
+/** Where to cut a sentence so that the model can't make the same fault again. */
+function cutsFor(fault: Fault, text: string) {
+  if (fault === 'number') {
+    return findLiteralsAndNumbers(text);
+  }
+  return [
+    ...findLiterals(text),
+    ...(fault === 'literal' ? [] : spansOf(text, CLAUSE_END)),
+  ];
+}
+
+/** The last resort, as it reads least well: what lies between the pieces never reaches the model. */
+async function translateInPieces(
+  ask: Ask,
+  task: TranslationTask,
+  fault: Fault,
+): Promise<Attempt[]> {
+  const parts = cutAround(task.text, cutsFor(fault, task.text));
+  if (parts.length === 1) {
+    return [];
+  }
+  const pieces = await Promise.all(
+    parts.map(async (part, index): Promise<Attempt> => {
+      const [words] =
+        /[¿¡]?\p{L}(?:.*[\p{L}\p{M}\p{N}\p{Sentence_Terminal}])?/u.exec(part) ??
+        [];
+      if (index % 2 || !words) {
+        return { text: part };
+      }
+      const piece = await tryWays(ask, { ...task, text: words });
+      const space = writesSpaces(task.source) ? '' : gapIn(task.target, '');
+      return {
+        ...piece,
+        text: part.replace(words, () => space + piece.text + space),
+      };
+    }),
+  );
+  const text = pieces
+    .map(piece => piece.text)
+    .join('')
+    .replace(/ +/g, ' ')
+    .trim();
+  return pieces.every(isUsable)
+    ? [{ text, finding: checkTranslation(task, text) }]
+    : [];
+}
+
+/** Asks plainly, and if that goes amiss, in the other ways all at once. */
+async function tryWays(ask: Ask, task: TranslationTask): Promise<Attempt> {
+  const first = await ask(task, PLAIN);
+  if (!first.finding) {
+    return first;
+  }
+  const ways = newWays(task, first.finding.isDoubt ? ON_DOUBT : ON_FAULT);
+  const others = await Promise.all(ways.map(way => ask(task, way)));
+  return best([first, ...others]) ?? first;
+}
+
+/** The best translation that the model has of one sentence. It may still not be usable. */
+export async function translateSentence(
+  ask: Ask,
+  task: TranslationTask,
+): Promise<Attempt> {
+  const whole = await tryWays(ask, task);
+  if (!whole.finding || whole.finding.isDoubt) {
+    return whole;
+  }
+  return best(await translateInPieces(ask, task, whole.finding.fault)) ?? whole;
+}
+
+export function usableText({ text, finding }: Attempt): string {
+  if (finding && !finding.isDoubt) {
+    throw new ApiError(
+      'bad_model_output',
+      `The translation ${FAULTS[finding.fault]}, and other tries did no better. Try other words.`,
+    );
+  }
+  return text;
+}

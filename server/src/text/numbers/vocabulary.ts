@@ -1,0 +1,83 @@
+import type { LanguageCode } from '@wayword/contract/languages';
+import { localesOf } from '../cldr';
+import { memoize } from '../memoize';
+import { spellingsOf } from './spell';
+
+const range = (count: number, step = 1) =>
+  Array.from({ length: count }, (_, index) => (index + 1) * step);
+
+/** Spellings differ in case, accents, spaces and hyphens: "dieciséis", "vingt et un". */
+export const plainLetters = (text: string) =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\u0653-\u0655\u093c]|[^\p{L}\p{M}]/gu, '')
+    .normalize();
+
+/** The words of "2 thousand", "2 Mio." and "2万", in each plural form. */
+function scaleWords(locale: string): [string, number][] {
+  return (['long', 'short'] as const).flatMap(compactDisplay => {
+    const format = new Intl.NumberFormat(locale, {
+      notation: 'compact',
+      compactDisplay,
+      numberingSystem: 'latn',
+    });
+    return range(10)
+      .flatMap(power =>
+        [1, 1.5, 2, 5].map((count): [string, number] => {
+          const value = count * 10 ** (power + 2);
+          const written = format.format(value);
+          const digits = format
+            .formatToParts(value)
+            .filter(({ type }) => type === 'integer')
+            .map(part => part.value)
+            .join('');
+          return [written, 10 ** (power + 3 - digits.length)];
+        }),
+      )
+      .reverse();
+  });
+}
+
+/** Numbers that CLDR has no word for, by language. */
+const MORE: Partial<Record<LanguageCode, Record<string, number>>> = {
+  en: { hundred: 100, dozen: 12, twice: 2, bn: 1e9, lakh: 1e5, crore: 1e7 },
+  de: { hundert: 100 },
+  it: { mila: 1000 },
+  zh: { 两: 2, 百: 100, 千: 1000 },
+  'zh-Hant': { 兩: 2, 百: 100, 千: 1000 },
+};
+
+/** A language's words for 1 to 99, the hundreds, and the scales above, in plain letters. */
+export const numberWordsOf = memoize((lang: LanguageCode) => {
+  const spelt = [...range(99), ...range(9, 100)].flatMap(value =>
+    [
+      ...(value <= 31 ? spellingsOf(value, lang, 'ordinal') : []),
+      ...spellingsOf(value, lang, 'numbering'),
+      ...spellingsOf(value, lang, 'cardinal'),
+    ].map((word): [string, number] => [word, value]),
+  );
+  return new Map(
+    [
+      ...localesOf(lang).flatMap(scaleWords),
+      ...spelt,
+      ...Object.entries(MORE[lang] ?? {}),
+    ]
+      .map(([word, value]) => [plainLetters(word), value] as const)
+      // "5 m" is five metres more often than five million.
+      .filter(([word]) => !/^\p{Ll}?$/u.test(word)),
+  );
+});
+
+/** The names of the months in plain letters, January first. */
+export const monthsOf = memoize((lang: LanguageCode) => {
+  const format = new Intl.DateTimeFormat(lang, {
+    month: 'long',
+    calendar: 'gregory',
+  });
+  return range(12).map(month =>
+    plainLetters(
+      format.format(new Date(2000, month - 1, 15)).replace(/.*\d.*/, ''),
+    ),
+  );
+});
