@@ -1,12 +1,12 @@
 import { Gemma4ChatWrapper } from 'node-llama-cpp';
 import type { ModelFile } from '../../models/types';
 import { singleTurnFormat, wrapperFormat } from './local/chatFormats';
-import type { Dialect } from './local/generator';
+import type { Traits } from './local/load';
 
 export interface DefaultModel {
   name: string;
   file: ModelFile;
-  dialect: Dialect;
+  traits: Traits;
 }
 
 const HY_TOKENS = {
@@ -25,13 +25,14 @@ export const DEFAULT_TRANSLATOR: DefaultModel = {
     bytes: 1348432160,
     sha256: 'bae6e591103654ff43ef0de7d1492f6e6df1f955505f6bb2cc52e86fc399a942',
   },
-  dialect: {
+  traits: {
     chatFormat: singleTurnFormat(
       [HY_TOKENS.begin, HY_TOKENS.user],
       [HY_TOKENS.assistant],
     ),
-    // Some files of this family name "$" instead, which would end a reply at a price.
     endToken: HY_TOKENS.end,
+    // As fast as F16, and 250 MB smaller.
+    cacheType: 'Q8_0',
   },
 };
 
@@ -44,7 +45,9 @@ export const DEFAULT_TUTOR: DefaultModel = {
     bytes: 3349516256,
     sha256: 'fa401b55b07ee70a54c6dae3903c783a6e65064312529ea57175cb5f8dec6634',
   },
-  dialect: {
+  traits: {
     chatFormat: wrapperFormat(new Gemma4ChatWrapper({ reasoning: false })),
+    // These open a thought and a tool call.
+    banned: ['<|channel>', '<|tool_call>'],
   },
 };

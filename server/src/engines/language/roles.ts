@@ -1,11 +1,22 @@
-import type { EngineSource, Generation, Generator, Translator } from '../types';
-import type { Capacity, LanguageModel, Prompter } from './types';
+import type {
+  EngineSource,
+  Generated,
+  Generation,
+  Generator,
+  Translator,
+} from '../types';
+import type { LanguageModel, Prompter, Workload } from './types';
 
-export const TRANSLATOR_CAPACITY: Capacity = {
+export const TRANSLATOR_WORKLOAD: Workload = {
   sequences: 8,
   contextSize: 1024,
+  followUps: false,
 };
-const TUTOR_CAPACITY: Capacity = { sequences: 4, contextSize: 6144 };
+const TUTOR_WORKLOAD: Workload = {
+  sequences: 4,
+  contextSize: 6144,
+  followUps: true,
+};
 
 const CHECK_TOKENS = 32;
 const CHECK_TIMEOUT_MS = 300_000;
@@ -14,15 +25,15 @@ const CHECK_TIMEOUT_MS = 300_000;
 async function check(
   generator: Generator,
   question: Pick<Generation, 'prompt'>,
-  answer: RegExp,
+  isRight: (answer: Generated) => boolean,
 ) {
   try {
-    const { text } = await generator.generate({
+    const answer = await generator.generate({
       ...question,
       maxTokens: CHECK_TOKENS,
       signal: AbortSignal.timeout(CHECK_TIMEOUT_MS),
     });
-    if (!answer.test(text)) {
+    if (!isRight(answer)) {
       throw new Error(
         'The model loaded, but got a simple test question wrong. Name another instruction-tuned model.',
       );
@@ -42,11 +53,11 @@ export const asTranslator = (
     const open = await model.prepare(models);
     return {
       async load(cpu) {
-        const generator = await open(TRANSLATOR_CAPACITY, cpu);
+        const generator = await open(TRANSLATOR_WORKLOAD, cpu);
         await check(
           generator,
           prompter({ text: 'The water is cold.', source: 'en', target: 'es' }),
-          /agua|fr[ií][ao]/i,
+          ({ text, cutOff }) => /agua|fr[ií][ao]/i.test(text) && !cutOff,
         );
         return { generator, prompter, dispose: () => generator.dispose() };
       },
@@ -60,13 +71,13 @@ export const asTutor = (model: LanguageModel): EngineSource<Generator> => ({
     const open = await model.prepare(models);
     return {
       async load(cpu) {
-        const generator = await open(TUTOR_CAPACITY, cpu);
+        const generator = await open(TUTOR_WORKLOAD, cpu);
         await check(
           generator,
           {
             prompt: [{ role: 'user', text: 'What is the capital of France?' }],
           },
-          /paris/i,
+          ({ text }) => /paris/i.test(text),
         );
         return generator;
       },

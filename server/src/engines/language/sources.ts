@@ -17,8 +17,8 @@ export type ModelChoice = { file: string } | RemoteAddress;
 
 const HY_MT_FAMILY = /\b(hy|hunyuan)[-_ ]?mt/i;
 
-const pinned = ({ name, file, dialect }: DefaultModel) =>
-  localModel(name, async models => (await models.fetch([file]))[0], dialect);
+const pinned = ({ name, file, traits }: DefaultModel) =>
+  localModel(name, async models => (await models.fetch([file]))[0], traits);
 
 function chosen(choice: ModelChoice): LanguageModel {
   if ('url' in choice) {

@@ -1,18 +1,19 @@
+import type { ModelStore } from '../../models/types';
 import type {
   CpuShare,
-  Generation,
   Generator,
   TranslationPrompter,
   TranslationTask,
 } from '../types';
-import type { ModelStore } from '../../models/types';
 
-/** How much a job asks a model to hold at once. */
-export interface Capacity {
+/** What an engine asks its model to hold. */
+export interface Workload {
   /** Generations that run side by side. */
   sequences: number;
   /** Tokens in each one's prompt and reply together. */
   contextSize: number;
+  /** Whether a prompt often carries on from an earlier one. */
+  followUps: boolean;
 }
 
 /** A file on this machine, or a model on the operator's own server. */
@@ -20,13 +21,13 @@ export interface LanguageModel {
   name: string;
   prepare(
     models: ModelStore,
-  ): Promise<(capacity: Capacity, cpu: CpuShare) => Promise<Generator>>;
+  ): Promise<(workload: Workload, cpu: CpuShare) => Promise<Generator>>;
 }
 
 export interface Instructed {
   /**
-   * The start of the prompt that other requests have too. It is read once and
-   * copied between them through a file, so it must hold none of the user's text.
+   * The start of the prompt, or of its first turn, that other requests have too.
+   * It is read once and copied through a file, so it must hold no user's text.
    */
   instruction?: string;
 }

@@ -1,30 +1,40 @@
 import { setImmediate as nextCycle } from 'node:timers/promises';
 import type { LlamaContext } from 'node-llama-cpp';
-import type { CpuShare } from '../../types';
+import type { CpuShare, Generated } from '../../types';
+import type { Workload } from '../types';
 import { Instructions } from './instructions';
-import { chooseSlot, planStep } from './plan';
-import { Slot, type Task } from './slot';
+import { Lane } from './lane';
+import { laneForConversation, sliceSize } from './plan';
+import { Task, type Work } from './task';
 
-/** Moves all tasks forward together, one short step for each turn on the CPU. */
+/**
+ * Moves all tasks forward together, one short step for each turn on the CPU.
+ * llama.cpp shares a pass over the weights only between neighbouring sequences
+ * that join the batch in order, so the lanes are kept in order and free of gaps.
+ */
 export class Batcher {
-  private readonly instructions = new Instructions();
-  private readonly slots: Slot[];
-  private readonly waiting = new Set<Task>();
+  private readonly lanes: Lane[];
+  private waiting: Task[] = [];
   private running?: Promise<void>;
 
   constructor(
     context: LlamaContext,
+    private readonly workload: Workload,
     private readonly cpu: CpuShare,
   ) {
-    this.slots = Array.from(
-      { length: context.totalSequences },
-      () => new Slot(context.getSequence(), this.instructions),
+    const instructions = new Instructions();
+    this.lanes = Array.from(
+      { length: workload.sequences },
+      () => new Lane(context.getSequence(), instructions),
     );
   }
 
-  add(task: Task) {
-    this.waiting.add(task);
-    this.running ??= this.run();
+  submit(work: Work) {
+    return new Promise<Generated>((resolve, reject) => {
+      work.signal.throwIfAborted();
+      this.waiting.push(new Task(work, resolve, reject));
+      this.running ??= this.run();
+    });
   }
 
   /** Fails what is left, and waits for the step that is under way. */
@@ -34,7 +44,7 @@ export class Batcher {
   }
 
   private get tasks() {
-    return [...this.slots.flatMap(slot => slot.task ?? []), ...this.waiting];
+    return [...this.lanes.flatMap(lane => lane.task ?? []), ...this.waiting];
   }
 
   private failAll(error: unknown) {
@@ -56,46 +66,44 @@ export class Batcher {
   private async step() {
     await this.sweep();
     await this.admit();
-    const counts = planStep(this.slots);
+    const slice = sliceSize(this.lanes.filter(lane => lane.task));
     await Promise.all(
-      this.slots.map(async (slot, index) => {
-        if (counts[index]) {
-          // Each slot joins the batch before the next one starts to, which keeps their order.
-          await nextCycle();
-          await slot
-            .advance(counts[index])
-            .catch(error => slot.task?.fail(error));
+      this.lanes.map(async lane => {
+        // Each lane is in the batch before the next one wakes, and the library sends it a cycle later.
+        await nextCycle();
+        const { task } = lane;
+        if (task && !task.over) {
+          await lane.advance(task, slice).catch(error => task.fail(error));
         }
       }),
     );
   }
 
   private async sweep() {
-    for (const task of this.waiting) {
-      if (task.over) {
-        this.waiting.delete(task);
-      }
-    }
-    for (const slot of this.slots) {
-      if (slot.task?.over) {
-        await slot.release();
+    this.waiting = this.waiting.filter(task => !task.over);
+    for (const lane of this.lanes) {
+      if (lane.task?.over) {
+        await lane.release();
       }
     }
   }
 
   private async admit() {
-    for (const task of this.waiting) {
-      const free = this.slots.filter(slot => !slot.task);
-      const slot = chooseSlot(free, task);
-      // The tasks behind a new instruction usually share it, so they wait for its copy.
-      if (!slot || this.slots.some(one => one.isInInstruction)) {
+    const free = () => this.lanes.filter(lane => !lane.task);
+    // With the longest first, the lanes empty from the far end.
+    const next = this.waiting
+      .slice(0, free().length)
+      .sort((a, b) => b.work.prompt.length - a.work.prompt.length);
+    for (const task of next) {
+      // The tasks behind a new instruction mostly share it, so they wait for its copy.
+      if (this.lanes.some(lane => lane.isReadingInstruction)) {
         return;
       }
-      this.waiting.delete(task);
-      await slot.begin(task).catch(error => {
-        task.fail(error);
-        return slot.release();
-      });
+      const lane = this.workload.followUps
+        ? laneForConversation(free(), task.work.prompt)
+        : free()[0];
+      this.waiting = this.waiting.filter(other => other !== task);
+      await lane?.begin(task).catch(error => task.fail(error));
     }
   }
 }

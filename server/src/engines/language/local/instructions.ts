@@ -26,10 +26,6 @@ export class Instructions {
     sizeCalculation: state => state.length,
   });
 
-  has(instruction: Token[]) {
-    return this.states.has(instruction.join());
-  }
-
   /** `sequence` must hold an instruction and nothing more. */
   remember(sequence: LlamaContextSequence) {
     return withFile(async file => {

@@ -1,8 +1,8 @@
-import type { LlamaModel, Token } from 'node-llama-cpp';
+import type { Token } from 'node-llama-cpp';
 import type { Generated, Generation } from '../../types';
+import type { Vocabulary } from './vocabulary';
 
-type Vocabulary = Pick<LlamaModel, 'detokenize' | 'isEogToken'>;
-type Rules = Pick<Generation, 'maxTokens' | 'stop' | 'onText'>;
+type Rules = Pick<Generation, 'maxTokens' | 'stop' | 'jsonSchema' | 'onText'>;
 
 /** What the first bytes of a character decode to until the rest arrive. */
 const HALF_CHARACTER = /\uFFFD$/;
@@ -16,10 +16,20 @@ function overlap(text: string, stop: string) {
   return length;
 }
 
+function isWholeJson(text: string) {
+  try {
+    JSON.parse(text);
+    // A number may have more digits to come.
+    return !/\d$/.test(text);
+  } catch {
+    return false;
+  }
+}
+
 /** Turns tokens into streamed text that never holds half a character or part of a stop string. */
 export function createReply(
-  vocabulary: Vocabulary,
-  { maxTokens, stop = [], onText }: Rules,
+  vocabulary: Pick<Vocabulary, 'decode' | 'endsReply'>,
+  { maxTokens, stop = [], jsonSchema, onText }: Rules,
 ) {
   const tokens: Token[] = [];
   /** The tokens up to the last one that ended on a whole character. */
@@ -29,9 +39,8 @@ export function createReply(
 
   function decode(token: Token) {
     tokens.push(token);
-    const tail = vocabulary.detokenize(
+    const tail = vocabulary.decode(
       tokens.slice(whole.count),
-      false,
       tokens.slice(0, whole.count),
     );
     text = whole.text + tail.replace(HALF_CHARACTER, '');
@@ -54,10 +63,14 @@ export function createReply(
 
   /** Gives the finished reply once `token` has ended it. */
   function add(token: Token): Generated | undefined {
-    if (vocabulary.isEogToken(token)) {
+    if (vocabulary.endsReply(token)) {
       return finish(text.length, false);
     }
     decode(token);
+    // The grammar would go on with line breaks for as long as the model likes.
+    if (jsonSchema && isWholeJson(text)) {
+      return finish(text.length, false);
+    }
     const stops = stop
       .map(one => text.indexOf(one, sent))
       .filter(at => at >= 0);

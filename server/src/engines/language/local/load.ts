@@ -1,0 +1,55 @@
+import {
+  getLlama,
+  LlamaLogLevel,
+  type Llama,
+  type LlamaContextOptions,
+} from 'node-llama-cpp';
+import type { Workload } from '../types';
+import type { ChatFormat } from './chatFormats';
+import { STEP_TOKENS } from './plan';
+
+/** What we know of a pinned model that its file doesn't say. */
+export interface Traits {
+  chatFormat?: ChatFormat;
+  endToken?: number;
+  /** Markers that it must never write. */
+  banned?: string[];
+  /** How it keeps what it has read. Only F16 suits every model. */
+  cacheType?: LlamaContextOptions['experimentalKvCacheKeyType'];
+}
+
+let library: Promise<Llama> | undefined;
+
+export async function loadModel(file: string) {
+  library ??= getLlama({
+    build: 'never',
+    skipDownload: true,
+    // No limit of its own, since the engines take turns.
+    maxThreads: 0,
+    logLevel: LlamaLogLevel.error,
+  });
+  return (await library).loadModel({
+    modelPath: file,
+    // Weights are repacked for the CPU, and a mapped file would stay in memory beside them.
+    useMmap: false,
+    // Over half of Gemma 4 is a look-up table, of which a chat needs a few rows.
+    lazyMode: true,
+  });
+}
+
+export const contextOptions = (
+  { sequences, contextSize }: Workload,
+  { cacheType }: Traits,
+  threads: number,
+): LlamaContextOptions => ({
+  sequences,
+  contextSize,
+  threads,
+  // A slice of the prompts, and one more token for each sequence.
+  batchSize: STEP_TOKENS + sequences,
+  batching: { itemPrioritizationStrategy: 'firstInFirstOut' },
+  // Without it, a model with a sliding window can't go back to a prompt's start.
+  swaFullCache: true,
+  experimentalKvCacheKeyType: cacheType,
+  experimentalKvCacheValueType: cacheType,
+});
