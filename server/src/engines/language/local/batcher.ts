@@ -4,7 +4,7 @@ import type { CpuShare, Generated } from '../../types';
 import type { Workload } from '../types';
 import { Instructions } from './instructions';
 import { Lane } from './lane';
-import { laneForConversation, sliceSize } from './plan';
+import { laneForConversation, planStep } from './plan';
 import { Task, type Work } from './task';
 
 /**
@@ -66,15 +66,13 @@ export class Batcher {
   private async step() {
     await this.sweep();
     await this.admit();
-    const slice = sliceSize(this.lanes.filter(lane => lane.task));
+    const busy = this.lanes.filter(lane => lane.task);
+    const counts = planStep(busy.map(lane => lane.pending));
     await Promise.all(
-      this.lanes.map(async lane => {
+      counts.map(async (count, index) => {
         // Each lane is in the batch before the next one wakes, and the library sends it a cycle later.
         await nextCycle();
-        const { task } = lane;
-        if (task && !task.over) {
-          await lane.advance(task, slice).catch(error => task.fail(error));
-        }
+        await busy[index]?.advance(count);
       }),
     );
   }

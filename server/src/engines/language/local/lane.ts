@@ -33,11 +33,11 @@ export class Lane {
     );
   }
 
-  /** Tokens to the end of the prompt, or of an instruction that is still to be remembered. */
-  get unread() {
+  /** Tokens to the end of a new instruction, or of the prompt, or else the one just written. */
+  get pending() {
     const { instruction = [], prompt = [] } = this.task?.work ?? {};
     const end = this.isReadingInstruction ? instruction.length : prompt.length;
-    return Math.max(0, end - this.sequence.nextTokenIndex);
+    return Math.max(1, end - this.sequence.nextTokenIndex);
   }
 
   /** Keeps only a start that is the same token for token, so that no other text can colour the reply. */
@@ -62,11 +62,18 @@ export class Lane {
     await sequence.adaptStateToTokens(reusable, false);
   }
 
-  /** Reads up to `count` tokens of the prompt, and writes one token if that leaves none to read. */
-  async advance(task: Task, count: number) {
+  /** Takes in `count` pending tokens, and writes one if that leaves none of the prompt. */
+  async advance(count: number) {
+    const { task } = this;
+    if (task && !task.over) {
+      await this.evaluate(task, count).catch(error => task.fail(error));
+    }
+  }
+
+  private async evaluate(task: Task, count: number) {
     const { sequence } = this;
     const { prompt, instruction, sampling } = task.work;
-    const end = sequence.nextTokenIndex + Math.min(count, this.unread);
+    const end = sequence.nextTokenIndex + count;
     const tokens = prompt.slice(sequence.nextTokenIndex, end);
     if (end < prompt.length) {
       await sequence.evaluateWithoutGeneratingNewTokens(tokens);

@@ -6,12 +6,23 @@ export const STEP_TOKENS = 32;
 /** llama.cpp's fast kernels take rows in fours, and leave the rest to slow ones. */
 const ROW_GROUP = 4;
 
-/** How many tokens of its prompt each of the `busy` lanes may read in the next step. */
-export function sliceSize(busy: Pick<Lane, 'unread'>[]) {
-  const readers = busy.filter(lane => lane.unread > 0).length;
-  const groups = Math.floor(STEP_TOKENS / ROW_GROUP / Math.max(1, readers));
+/**
+ * How many tokens each busy lane takes in the next step, given how many it has
+ * before it can write (one, for a lane that is writing).
+ *
+ * Only the last lane may both read and write in a step. Otherwise llama.cpp
+ * gives the lanes' results out of order, the library's sampling threads race to
+ * sort them, and one reply gets another's token.
+ */
+export function planStep(pending: number[]) {
+  const readers = pending.filter(count => count > 1).length;
+  const groups = Math.max(1, Math.floor(STEP_TOKENS / ROW_GROUP / readers));
   // Beside lanes that write, a slice's first token goes into their pass.
-  return Math.max(1, groups) * ROW_GROUP + (readers < busy.length ? 1 : 0);
+  const slice = groups * ROW_GROUP + (readers < pending.length ? 1 : 0);
+  return pending.map((count, index) => {
+    const isLast = index === pending.length - 1;
+    return count === 1 ? 1 : Math.min(slice, isLast ? count : count - 1);
+  });
 }
 
 /**
