@@ -13,13 +13,22 @@ const cardContent = languagePair.extend({
 /** What a card says, without its schedule. */
 export type CardContent = z.infer<typeof cardContent>;
 
-export const cardSchema = cardContent.extend({
-  id: recordId,
+const schedule = z.object({
   ease: z.number().positive(),
   intervalDays: z.int().min(0),
   dueAt: moment,
   reviewCount: z.int().min(0),
+  /** When it was last rated or started afresh, which tells a restore whose progress is newer. */
+  scheduledAt: moment.optional(),
+});
+export type Schedule = z.infer<typeof schedule>;
+
+export const cardSchema = cardContent.extend({
+  ...schedule.shape,
+  id: recordId,
   createdAt: moment,
+  /** When its content last changed. */
+  updatedAt: moment.optional(),
 });
 export type Card = z.infer<typeof cardSchema>;
 

@@ -1,0 +1,47 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { memo } from 'react';
+import { SAME_LANGUAGE } from '../../constants/messages';
+import type { LanguagePair } from '../../types/fields';
+import LanguagePill from '../common/LanguagePill';
+import { IconButton, Inline, Notice } from '../ui';
+
+interface Props extends LanguagePair {
+  onChange: (pair: LanguagePair) => void;
+}
+
+/** Chooses the languages of a card's front and back. */
+export default memo(function SideLanguages({
+  sourceLang,
+  targetLang,
+  onChange,
+}: Props) {
+  return (
+    <>
+      <Inline>
+        <LanguagePill
+          title="Front language"
+          selected={sourceLang}
+          canDetect={false}
+          onPick={code => onChange({ sourceLang: code, targetLang })}
+        />
+        <IconButton
+          glyph={ArrowLeftRight}
+          tone="accent"
+          label="Swap languages"
+          onPress={() =>
+            onChange({ sourceLang: targetLang, targetLang: sourceLang })
+          }
+        />
+        <LanguagePill
+          title="Back language"
+          selected={targetLang}
+          canDetect={false}
+          onPick={code => onChange({ sourceLang, targetLang: code })}
+        />
+      </Inline>
+      {sourceLang === targetLang && (
+        <Notice tone="danger" message={SAME_LANGUAGE} />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,71 @@
+import { frontKey, updateOf } from '../cards/content';
+import { deckIdOf } from '../cards/decks';
+import { firstSchedule } from '../cards/schedule';
+import type { Card, CardContent } from '../types/card';
+import { loadRecords, newRecord, saveWithUndo, selectTable } from './records';
+import type { AppThunk, RootState } from './types';
+
+export const selectCard = (state: RootState, id: string) =>
+  selectTable(state, 'cards').get(id);
+
+/** One deck's cards as they are now, or every card. */
+export const cardsIn =
+  (deckId?: string): AppThunk<Card[]> =>
+  (_, getState) =>
+    [...selectTable(getState(), 'cards').values()].filter(
+      card => !deckId || deckIdOf(card) === deckId,
+    );
+
+/** The card, other than `ownId`, that already has this front. */
+export const findDuplicate =
+  (content: CardContent, ownId?: string): AppThunk<Promise<Card | undefined>> =>
+  async dispatch => {
+    await dispatch(loadRecords('cards'));
+    const key = frontKey(content);
+    return dispatch(cardsIn(deckIdOf(content))).find(
+      card => card.id !== ownId && frontKey(card) === key,
+    );
+  };
+
+const rewritten = (card: Card, content: CardContent): Card => ({
+  ...card,
+  ...content,
+  updatedAt: new Date().toISOString(),
+});
+
+/** Adds a card, or rewrites the card `id` and keeps its schedule. */
+export const saveCard =
+  (content: CardContent, id?: string): AppThunk =>
+  (dispatch, getState) => {
+    const old = id ? selectCard(getState(), id) : undefined;
+    const card = old
+      ? rewritten(old, content)
+      : { ...content, ...newRecord(), ...firstSchedule(new Date()) };
+    dispatch(
+      saveWithUndo(old ? 'Card updated' : 'Added to cards', {
+        put: { cards: [card] },
+      }),
+    );
+  };
+
+/** If it was an edit that made the duplicate, the two become one. */
+export const updateDuplicate = (
+  duplicate: Card,
+  content: CardContent,
+  editedId?: string,
+) =>
+  saveWithUndo('Card updated', {
+    put: { cards: [rewritten(duplicate, updateOf(duplicate, content))] },
+    remove: { cards: editedId ? [editedId] : [] },
+  });
+
+export const deleteCard = (id: string) =>
+  saveWithUndo('Card deleted', { remove: { cards: [id] } });
+
+export function startAfresh(card: Card) {
+  const now = new Date();
+  const schedule = { ...firstSchedule(now), scheduledAt: now.toISOString() };
+  return saveWithUndo('Card started afresh', {
+    put: { cards: [{ ...card, ...schedule }] },
+  });
+}
