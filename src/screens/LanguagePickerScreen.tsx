@@ -7,7 +7,9 @@ import {
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
+  AppText,
   GroupedList,
   Icon,
   Page,
@@ -18,6 +20,8 @@ import {
 } from '../components/ui';
 import { useSetting } from '../hooks/useSetting';
 import { findLanguages } from '../settings/findLanguages';
+import { useAppDispatch } from '../store/hooks';
+import { noteLanguagesUsed } from '../store/settings';
 import { sourceLabel } from '../text/labels';
 
 interface Props {
@@ -37,7 +41,7 @@ interface Choice {
 const DETECT: Choice = {
   code: AUTO,
   group: '',
-  description: 'Work it out from the text',
+  description: 'From the text',
 };
 
 const inGroup =
@@ -55,6 +59,7 @@ export default function LanguagePickerScreen({
   onPick,
   onBack,
 }: Props) {
+  const dispatch = useAppDispatch();
   const [query, setQuery] = useState('');
   const recent = useSetting('recentLanguages');
   const choices = useMemo(
@@ -68,6 +73,13 @@ export default function LanguagePickerScreen({
           ],
     [query, canDetect, recent],
   );
+  const pick = (code: SourceCode) => {
+    if (code !== AUTO) {
+      dispatch(noteLanguagesUsed(code));
+    }
+    onPick(code);
+  };
+
   return (
     <Page
       fixed
@@ -87,9 +99,12 @@ export default function LanguagePickerScreen({
             role="radio"
             aria-label={sourceLabel(code)}
             aria-checked={code === selected}
-            onPress={() => onPick(code)}
+            onPress={() => pick(code)}
           >
-            <RowContent label={sourceLabel(code)} description={description}>
+            <RowContent label={sourceLabel(code)}>
+              <AppText tone="secondary" style={styles.description}>
+                {description}
+              </AppText>
               {code === selected && <Icon glyph={Check} tone="accent" />}
             </RowContent>
           </Tappable>
@@ -105,3 +120,7 @@ export default function LanguagePickerScreen({
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { maxWidth: '45%' },
+});

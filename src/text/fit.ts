@@ -23,21 +23,15 @@ export function fitEdit(before: string, after: string, max: number) {
   if (after.length <= max) {
     return { text: after, leftOut: '' };
   }
-  let start = 0;
-  while (start < before.length && before[start] === after[start]) {
-    start++;
+  const [was, is] = [[...before], [...after]];
+  const changed = is.findIndex((character, index) => character !== was[index]);
+  let tail = '';
+  while (was.length > changed && changed >= 0 && was.at(-1) === is.pop()) {
+    tail = was.pop() + tail;
   }
-  let kept = 0;
-  while (
-    kept < before.length - start &&
-    before.at(-1 - kept) === after.at(-1 - kept)
-  ) {
-    kept++;
-  }
-  const end = after.length - kept;
-  const head = startOf(after, max - kept);
+  const head = startOf(after, max - tail.length);
   return {
-    text: head + after.slice(end),
-    leftOut: after.slice(head.length, end),
+    text: head + tail,
+    leftOut: after.slice(head.length, after.length - tail.length),
   };
 }
