@@ -1,14 +1,11 @@
 import { isIPv6, type AddressInfo } from 'node:net';
-import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
+import { makeDrainable } from './drain';
 import { createEnginePool } from './engines/pool';
 import type { EngineSources } from './engines/types';
 import type { Log } from './log';
 import type { Settings } from './settings';
 import { warmUpText } from './text/warmUp';
-
-const LONGEST_DRAIN_MS = 60_000;
-const IDLE_SWEEP_MS = 50;
 
 /** Listens at once; the engines get ready in the background, as /health shows. */
 export async function startServer(
@@ -18,6 +15,7 @@ export async function startServer(
 ) {
   const engines = createEnginePool(sources, settings, log);
   const app = await buildApp(settings, engines, log);
+  const drain = makeDrainable(app);
   await warmUpText();
   await app.listen({ host: settings.host, port: settings.port });
 
@@ -29,7 +27,7 @@ export async function startServer(
     url,
     /** Finishes the requests under way, then frees the engines. */
     async close() {
-      await drain(app);
+      await drain();
       await engines.close();
     },
   };
@@ -37,16 +35,3 @@ export async function startServer(
 
 const urlOf = ({ tls, host }: Settings, { port }: AddressInfo) =>
   `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${port}`;
-
-async function drain(app: FastifyInstance) {
-  const { server } = app;
-  // A kept-alive connection would hold `close` long after its last reply.
-  const sweep = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_MS);
-  const deadline = setTimeout(
-    () => server.closeAllConnections(),
-    LONGEST_DRAIN_MS,
-  );
-  await app.close();
-  clearInterval(sweep);
-  clearTimeout(deadline);
-}
