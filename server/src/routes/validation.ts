@@ -1,4 +1,4 @@
-import { ApiError } from '@wayword/contract/errors';
+import { ApiError, type ErrorCode } from '@wayword/contract/errors';
 import { isLanguageCode } from '@wayword/contract/languages';
 import type * as z from 'zod';
 
@@ -8,24 +8,27 @@ const LONGEST_CHECKED_LIST = 100;
 const isHugeList = (value: unknown) =>
   Array.isArray(value) && value.length > LONGEST_CHECKED_LIST;
 
-const isUnknownLanguage = (issue: z.core.$ZodIssue) =>
+const wantsLanguage = (issue: z.core.$ZodIssue) =>
   issue.code === 'invalid_value' &&
-  typeof issue.input === 'string' &&
   issue.values.some(value => isLanguageCode(String(value)));
 
 /** Made of the schema's own names and limits, so it can't quote the request. */
 function refusalOf(issue: z.core.$ZodIssue) {
   const field = issue.path.join('.') || 'body';
-  if (isUnknownLanguage(issue)) {
-    return new ApiError(
-      'unsupported_language',
-      `${field}: this language is not supported.`,
-    );
+  const refusal = (code: ErrorCode, problem: string) =>
+    new ApiError(code, `${field}: ${problem}.`);
+
+  if (issue.input === undefined) {
+    return refusal('bad_request', 'missing');
   }
-  const problem = issue.input === undefined ? 'missing' : issue.message;
-  return new ApiError(
+  if (wantsLanguage(issue)) {
+    return typeof issue.input === 'string'
+      ? refusal('unsupported_language', 'this language is not supported')
+      : refusal('bad_request', 'must be a language code');
+  }
+  return refusal(
     issue.code === 'too_big' ? 'too_large' : 'bad_request',
-    `${field}: ${problem}.`,
+    issue.message,
   );
 }
 
