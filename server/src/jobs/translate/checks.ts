@@ -33,7 +33,7 @@ export interface Finding {
 /** Length in Latin letters' worth, so that texts in different scripts compare. */
 export const sizeOf = (text: string) =>
   text
-    .replace(/[^\p{L}\p{M}\p{N}]/gu, '')
+    .replace(/[^\p{L}\p{Mc}\p{N}]/gu, '')
     .replace(/\p{sc=Han}/gu, '...')
     .replace(/\p{sc=Hangul}/gu, '..').length;
 
@@ -176,13 +176,14 @@ const addsNothing: Check = (source, result) => {
   );
 };
 
-const QUESTION_MARK = /[?？؟՞፧\u037e]|\p{sc=Greek}.*;/u;
+const asks = (text: string, lang: LanguageCode) =>
+  (lang === 'el' ? /[?;\u037e]/ : /[?？؟՞፧]/).test(text);
 /** These ask with a particle, and often with no mark. */
 const UNMARKED_QUESTIONS = ['ja', 'th', 'lo', 'km', 'my', 'bo'];
 
 const staysQuestion: Check = (source, result) =>
-  QUESTION_MARK.test(source.text) &&
-  !QUESTION_MARK.test(result.text) &&
+  asks(source.text.trimEnd().slice(-1), source.lang) &&
+  !asks(result.text, result.lang) &&
   !UNMARKED_QUESTIONS.includes(result.lang) &&
   wrong('answered');
 

@@ -1,4 +1,5 @@
 import type { LanguageCode } from '@wayword/contract/languages';
+import { writesSpaces } from '@wayword/contract/scripts';
 import { impliedNumbers, quantitiesIn } from '../../text/numbers/quantities';
 import type { Quantity } from '../../text/numbers/quantities';
 import { spellsNumbers } from '../../text/numbers/spell';
@@ -51,13 +52,25 @@ function conversions(text: string, others: Quantity[]) {
   );
 }
 
+/** "Half past two" is "halb drei" in German, and "quinze jours" are two weeks. */
+const IDIOM =
+  /\b(?:h[aá]l[bfv]|viertel|puoli|pool|wpół|půl|pol\b|fél|pus|setengah|quin[zcd])|пол|пів|четверть/i;
+
 /** Says whether a translation has surely, or only perhaps, changed a number. */
 export function compareNumbers(
   source: Side,
   result: Side,
 ): 'changed' | 'unclear' | undefined {
-  const before = quantitiesIn(source.text, source.lang);
-  const after = quantitiesIn(result.text, result.lang);
+  const sides = [source, result];
+  const knowsWords = sides.every(({ lang }) => spellsNumbers(lang));
+  const [before = [], after = []] = sides.map(({ text, lang }) =>
+    quantitiesIn(text, lang).map(each =>
+      // Where we lack a language's number words, its word for "million" may go unseen.
+      each.unscaled && !knowsWords
+        ? { ...each, readings: [...each.readings, each.unscaled] }
+        : each,
+    ),
+  );
   if (before.length + after.length === 0) {
     return undefined;
   }
@@ -84,15 +97,19 @@ export function compareNumbers(
   const newDigits = gained.filter(
     ({ inDigits, isTime }) => inDigits && !isTime,
   );
+  const isSwapped = lost.length > 0 && gained.length > 0;
+  // Without spaces, a number word can't be told from part of another word.
+  const areWordsPlain = sides.every(
+    ({ text, lang }) => writesSpaces(lang) && !IDIOM.test(text),
+  );
   if (
     lost.some(({ inDigits }) => inDigits) ||
-    valuesOf(newDigits).some(
-      value => lost.length > 0 || (value > SMALL && spellsNumbers(source.lang)),
-    )
+    (isSwapped && (newDigits.length > 0 || areWordsPlain)) ||
+    (knowsWords && valuesOf(newDigits).some(value => value > SMALL))
   ) {
     return 'changed';
   }
-  return gained.some(({ inDigits }) => inDigits || lost.length > 0)
+  return isSwapped || gained.some(({ inDigits }) => inDigits)
     ? 'unclear'
     : undefined;
 }

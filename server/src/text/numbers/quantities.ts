@@ -6,6 +6,8 @@ export interface Quantity {
   /** What it may stand for. "4.50" is [4.5], or [4, 50] as in "4 euros 50". */
   readings: number[][];
   inDigits: boolean;
+  /** The 5 of "5 million". */
+  unscaled?: number[];
   /** A time of day, which languages word in many ways. */
   isTime?: boolean;
 }
@@ -42,7 +44,8 @@ function readNumeral(numeral: string, after: string): Quantity {
     };
   }
   const fraction = groups.length > 1 ? groups.pop() : '0';
-  const readings = [[Number(`${groups.join('')}.${fraction}`)]];
+  const value = Number(`${groups.join('')}.${fraction}`);
+  const readings = [[value]];
   const minutes = rest.filter(Boolean);
   if (groups.length > 1 || fraction?.length !== 1 || numeral.includes(':')) {
     readings.push([first, ...minutes]);
@@ -50,6 +53,9 @@ function readNumeral(numeral: string, after: string): Quantity {
   const isTime = first <= 24 && (numeral.includes(':') || HOUR.test(after));
   if (isTime && (first > 12 || AFTERNOON.test(after))) {
     readings.push([first > 12 ? first - 12 : first + 12, ...minutes]);
+  }
+  if (/^[km]\b/i.test(after)) {
+    readings.push([value * (/^k/i.test(after) ? 1e3 : 1e6)]);
   }
   if (/^(19|20)\d\d$/.test(numeral)) {
     readings.push([first % 100]);
@@ -66,18 +72,20 @@ const isScale = (term?: Quantity) =>
   term !== undefined && !term.inDigits && /^100+$/.test(String(valueOf(term)));
 
 /** Adds up the terms of "two hundred five", "5.69 million" or "1万6千". */
-function combine(terms: Quantity[]): Quantity {
+function combine(terms: Quantity[], lang: LanguageCode): Quantity {
   if (terms.length === 1) {
     return terms[0] as Quantity;
   }
   let total = 0;
-  for (const term of terms) {
+  // Swahili says "million 5".
+  for (const term of lang === 'sw' ? terms.toReversed() : terms) {
     const value = valueOf(term);
     const count = total % value;
     total += isScale(term) && count ? count * value - count : value;
   }
   return {
     readings: [[Number(total.toPrecision(12))]],
+    unscaled: terms.filter(term => term.inDigits).map(valueOf),
     inDigits: terms.some(term => term.inDigits),
   };
 }
@@ -111,7 +119,7 @@ export function quantitiesIn(original: string, lang: LanguageCode): Quantity[] {
       runs.push([term]);
     }
   });
-  return runs.map(combine);
+  return runs.map(run => combine(run, lang));
 }
 
 const ROMAN_UNITS = [

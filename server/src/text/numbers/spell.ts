@@ -10,11 +10,11 @@ import { memoize } from '../memoize';
 type RuleSets = Record<string, [from: string, pattern: string][]>;
 
 const ruleSetsOf = memoize((lang: LanguageCode) =>
-  readCldr<{ rbnf: { rbnf: { SpelloutRules?: RuleSets } } }>(
+  readCldr<{ rbnf: { rbnf: { SpelloutRules: RuleSets } } }>(
     'cldr-rbnf',
     'rbnf/*.json',
     lang,
-  ).flatMap(file => file.rbnf.rbnf.SpelloutRules ?? []),
+  ).map(file => file.rbnf.rbnf.SpelloutRules),
 );
 
 function spell(sets: RuleSets, name: string, value: number): string {

@@ -2,15 +2,15 @@ import type { LanguageCode } from '@wayword/contract/languages';
 import { writesSpaces } from '@wayword/contract/scripts';
 import { numberWordsOf, plainLetters } from './vocabulary';
 
-/** Room for a case ending after a number word of four letters or more. */
-const ENDING = 2;
+/** Room for a case ending, or for a Korean counter. After a short number word it would match too much. */
+const ENDING = 3;
 
 /** The longest number word that the letters start with. */
 function leadingWord(letters: string, lang: LanguageCode) {
   const words = numberWordsOf(lang);
   for (let length = Math.min(letters.length, 32); length > 0; length--) {
     const value = words.get(letters.slice(0, length));
-    if (value) {
+    if (value !== undefined) {
       return { value, length };
     }
   }
@@ -24,7 +24,8 @@ function readWord(word: string, lang: LanguageCode): number[] | undefined {
     return undefined;
   }
   const rest = word.slice(first.length);
-  const ends = rest.length <= (first.length >= 5 ? ENDING : 0);
+  const isDistinct = lang === 'ko' ? first.value >= 10 : first.length >= 5;
+  const ends = rest.length <= (isDistinct ? ENDING : 0);
   const others = readWord(rest, lang) ?? (ends ? [] : undefined);
   return others && [first.value, ...others];
 }
@@ -57,8 +58,5 @@ function* readUnspaced(phrase: string, lang: LanguageCode) {
 
 /** The value of each word in a run of words, in order: `undefined` for one that is no number. */
 export const readNumberWords = (phrase: string, lang: LanguageCode) => [
-  ...(writesSpaces(lang) && lang !== 'ko' ? readSpaced : readUnspaced)(
-    phrase,
-    lang,
-  ),
+  ...(writesSpaces(lang) ? readSpaced : readUnspaced)(phrase, lang),
 ];

@@ -32,20 +32,37 @@ function scaleWords(locale: string): [string, number][] {
             .filter(({ type }) => type === 'integer')
             .map(part => part.value)
             .join('');
-          return [written, 10 ** (power + 3 - digits.length)];
+          return [written, 10 ** (power + 3 - (digits.length || 1))];
         }),
       )
       .reverse();
   });
 }
 
-/** Numbers that CLDR has no word for, by language. */
+/** Zero marks a word that only looks like a number: 千克 is a kilogram. */
+const CHINESE = {
+  两: 2,
+  兩: 2,
+  百: 100,
+  千: 1000,
+  千克: 0,
+  千米: 0,
+  千卡: 0,
+  千瓦: 0,
+  百分: 0,
+};
+
+/** Common number words that CLDR's lists lack. */
 const MORE: Partial<Record<LanguageCode, Record<string, number>>> = {
   en: { hundred: 100, dozen: 12, twice: 2, bn: 1e9, lakh: 1e5, crore: 1e7 },
   de: { hundert: 100 },
   it: { mila: 1000 },
-  zh: { 两: 2, 百: 100, 千: 1000 },
-  'zh-Hant': { 兩: 2, 百: 100, 千: 1000 },
+  ar: { مئة: 100, ملايين: 1e6 },
+  hi: { मिलियन: 1e6, बिलियन: 1e9 },
+  gu: { મિલિયન: 1e6, બિલિયન: 1e9 },
+  ja: { 千: 1000 },
+  zh: CHINESE,
+  'zh-Hant': CHINESE,
 };
 
 /** A language's words for 1 to 99, the hundreds, and the scales above, in plain letters. */
@@ -65,7 +82,18 @@ export const numberWordsOf = memoize((lang: LanguageCode) => {
     ]
       .map(([word, value]) => [plainLetters(word), value] as const)
       // "5 m" is five metres more often than five million.
-      .filter(([word]) => !/^\p{Ll}?$/u.test(word)),
+      .filter(([word]) => !/^(?:\p{Ll}?|km|m[mil])$/u.test(word))
+      // A long word for a scale is known by its stem, whatever its ending.
+      .flatMap(
+        ([word, value]) =>
+          [
+            [word, value],
+            [
+              value >= 1000 && word.length > 6 ? word.slice(0, -1) : word,
+              value,
+            ],
+          ] as const,
+      ),
   );
 });
 
