@@ -21,24 +21,21 @@ export const editDraft =
     }
   };
 
-/** Adds to what is typed, so that nothing typed is lost. */
-export const appendToDraft =
+/** Adds to what is typed, so that none of it is lost, unless that has been translated already. */
+export const addToDraft =
   (text: string): AppThunk =>
   (dispatch, getState) => {
-    const { draft } = getState().translate;
-    dispatch(editDraft(/\S$/.test(draft) ? `${draft} ${text}` : draft + text));
+    const { draft, outcomes } = getState().translate;
+    const kept = outcomes.translate?.status === 'done' ? '' : draft;
+    dispatch(editDraft(/\S$/.test(kept) ? `${kept} ${text}` : kept + text));
   };
 
-export const pasteIntoDraft =
-  (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-    const text = await dispatch(readClipboard());
-    if (text) {
-      // A text that has been translated is finished with.
-      const isFinished =
-        getState().translate.outcomes.translate?.status === 'done';
-      dispatch(isFinished ? editDraft(text) : appendToDraft(text));
-    }
-  };
+export const pasteIntoDraft = (): AppThunk<Promise<void>> => async dispatch => {
+  const text = await dispatch(readClipboard());
+  if (text) {
+    dispatch(addToDraft(text));
+  }
+};
 
 export const translateDraft =
   (origin: Origin = 'text'): AppThunk<Promise<void>> =>

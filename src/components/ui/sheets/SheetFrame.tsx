@@ -11,11 +11,21 @@ import { useGlide } from '../motion';
 interface Props {
   title: string;
   onClose: () => void;
+  /** Keeps its full height, so that nothing jumps as its content changes. */
+  tall?: boolean;
+  /** Stands in the header, before Close. */
+  trailing?: ReactNode;
   children: ReactNode;
 }
 
 /** The panel that rises from the bottom of whatever holds it. */
-export default memo(function SheetFrame({ title, onClose, children }: Props) {
+export default memo(function SheetFrame({
+  title,
+  onClose,
+  tall,
+  trailing,
+  children,
+}: Props) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const translateY = useGlide(0, 160);
@@ -23,6 +33,7 @@ export default memo(function SheetFrame({ title, onClose, children }: Props) {
     <Animated.View
       style={[
         styles.sheet,
+        tall && styles.tall,
         { paddingBottom: bottom, transform: [{ translateY }] },
       ]}
     >
@@ -36,6 +47,7 @@ export default memo(function SheetFrame({ title, onClose, children }: Props) {
         >
           {title}
         </AppText>
+        {trailing}
         <IconButton
           glyph={X}
           tone="secondary"
@@ -62,6 +74,7 @@ const useStyles = themedStyles(colors => ({
     borderTopRightRadius: corner.xl,
     backgroundColor: colors.card,
   },
+  tall: { height: '94%', maxHeight: '94%' },
   handle: {
     width: 36,
     height: 4,
@@ -72,5 +85,10 @@ const useStyles = themedStyles(colors => ({
   },
   header: { paddingLeft: space.lg, paddingRight: space.xs },
   title: { flex: 1 },
-  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.xs,
+  },
 }));
