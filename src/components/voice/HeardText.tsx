@@ -1,0 +1,30 @@
+import { memo, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '../ui';
+
+interface Props {
+  text: string;
+}
+
+/** The words as they are recognised. They scroll, so that Stop stays under the thumb. */
+export default memo(function HeardText({ text }: Props) {
+  const scroller = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      nestedScrollEnabled
+      onContentSizeChange={() =>
+        scroller.current?.scrollToEnd({ animated: false })
+      }
+      style={styles.window}
+    >
+      <AppText variant="lead" tone={text ? 'text' : 'secondary'}>
+        {text || 'Speak, then tap Stop'}
+      </AppText>
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  window: { height: 90 },
+});
