@@ -51,9 +51,9 @@ function endsSentence(
   if (!space) {
     return false;
   }
-  // A small letter carries the sentence on, unless the writer uses no capitals.
+  // A small letter mostly carries the sentence on, unless the writer uses no capitals.
   if (/^\p{Ll}/u.test(after) && !/^\P{L}*\p{Ll}/u.test(before)) {
-    return !quotes && /[?!]$/.test(marks);
+    return !quotes && /[?!]$|\p{L}{7}\.$/u.test(before.slice(-7) + marks);
   }
   if (/\.\.|…/.test(marks)) {
     return /^[¿¡]?\p{Lu}/u.test(after);

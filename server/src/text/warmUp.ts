@@ -1,7 +1,11 @@
 import { detectLanguage } from './detect';
+import { quantitiesIn } from './numbers/quantities';
 import { splitIntoTokens } from './words';
 
-/** Does the slow first calls before the server listens, so that no request waits for them. */
+/** Loads what nearly every request needs. The Chinese and Japanese dictionaries wait for their first use. */
 export async function warmUpText() {
-  splitIntoTokens('Hello', detectLanguage('Hello'));
+  const text = 'The café opens at 8.';
+  const lang = detectLanguage(text);
+  splitIntoTokens(text, lang);
+  quantitiesIn(text, lang);
 }

@@ -7,10 +7,19 @@ import type {
 } from '../../engines/types';
 import { isChinese, toChineseScript } from '../../text/chinese';
 import { findLiterals, spansOf } from '../../text/literals';
+import type { Span } from '../../text/literals';
 import { NUMERAL } from '../../text/numbers/quantities';
-import { checkTranslation, sizeOf } from './checks';
-import type { Finding } from './checks';
-import { calmCapitals, hide, keepOutline, rephrase, reword } from './wording';
+import { checkTranslation } from './checks';
+import { sizeOf, wrong } from './checks/findings';
+import type { Finding } from './checks/findings';
+import {
+  calmCapitals,
+  hide,
+  keepOutline,
+  regroupThousands,
+  rephrase,
+  reword,
+} from './wording';
 import type { Rewording } from './wording';
 
 /** One way to ask the model. */
@@ -27,18 +36,24 @@ export interface Attempt {
 /** Asks the model once, and checks its reply. */
 export type Ask = (task: TranslationTask, way: Way) => Promise<Attempt>;
 
+const AMOUNT = new RegExp(
+  `[+−]?\\p{Sc}?(?:${NUMERAL.source})(?: ?[\\p{Sc}%])?`,
+  'gu',
+);
+
 export const findLiteralsAndNumbers = (text: string) => [
   ...findLiterals(text),
-  ...spansOf(text, NUMERAL),
+  ...spansOf(text, AMOUNT),
 ];
 
-const ALWAYS = [calmCapitals, keepOutline];
-export const PLAIN: Way = { steps: [hide(findLiterals), ...ALWAYS] };
+const hiding = (find: (text: string) => Span[]): Way => ({
+  steps: [regroupThousands, hide(find), calmCapitals, keepOutline],
+});
+
+export const PLAIN = hiding(findLiterals);
 export const REPHRASED: Way = { steps: [...PLAIN.steps, rephrase] };
-export const NOTHING_HIDDEN: Way = { steps: ALWAYS };
-export const NUMBERS_HIDDEN: Way = {
-  steps: [hide(findLiteralsAndNumbers), ...ALWAYS],
-};
+export const NOTHING_HIDDEN = hiding(() => []);
+export const NUMBERS_HIDDEN = hiding(findLiteralsAndNumbers);
 
 /** Seeded, so that the same request gets the same reply. */
 export const sampled = (seed: number, temperature: number): Way => ({
@@ -70,7 +85,7 @@ export const askerOn =
   ({ generator, prompter }: Translator, signal: AbortSignal): Ask =>
   async (task, { steps, sampling }) => {
     const { target } = task;
-    const wording = reword(task.text, target, steps);
+    const wording = reword(task, steps);
     const generated = await generator.generate({
       ...prompter({ ...task, text: wording.text }),
       ...sampling,
@@ -85,7 +100,7 @@ export const askerOn =
     return {
       text,
       finding: generated.cutOff
-        ? { fault: 'cutOff', isDoubt: false }
+        ? wrong('cutOff')
         : checkTranslation(task, text),
     };
   };

@@ -3,8 +3,9 @@ import { wordsOf } from '../../text/words';
 import { PLAIN, sampled } from './attempt';
 import type { Ask } from './attempt';
 
-/** With the translation itself, these fill one batch. */
-const WAYS = [1, 2, 3, 4, 5, 6, 7].map(seed => sampled(seed, 1.2));
+/** With the translation itself, these guesses fill one batch. */
+const HINTS = ['noun', 'verb', 'adjective', 'figurative', '', '', ''];
+const TEMPERATURE = 1.2;
 const MOST_MEANINGS = 4;
 
 const lowerWords = (text: string) => wordsOf(text.toLowerCase());
@@ -18,10 +19,23 @@ function areAlike(a: string, b: string) {
 
 /** Other words that the model would use, which may be anything. */
 export async function guessMeanings(ask: Ask, task: TranslationTask) {
-  const guesses = await Promise.all(WAYS.map(way => ask(task, way)));
-  return guesses.flatMap(({ text, finding }) =>
-    finding || /[^\p{L}\p{M} '’-]/u.test(text) ? [] : text,
+  const guesses = await Promise.all(
+    HINTS.map((hint, seed) =>
+      ask(
+        { ...task, sentence: hint ? `${task.text} (${hint})` : undefined },
+        sampled(seed + 1, TEMPERATURE),
+      ),
+    ),
   );
+  return guesses
+    .flatMap(({ text, finding }) =>
+      finding ? [] : text.split(/\s*[,;/、，；]\s*/),
+    )
+    .filter(
+      guess =>
+        /^[\p{L}\p{M} '’-]+$/u.test(guess) &&
+        wordsOf(guess).length <= wordsOf(task.text).length + 1,
+    );
 }
 
 /** Keeps the guesses that are new and that translate back to the word. */

@@ -3,6 +3,7 @@ import { writesSpaces } from '@wayword/contract/scripts';
 import { gapIn } from '@wayword/contract/sentences';
 import type { TranslationTask } from '../../engines/types';
 import { cutAround, findLiterals, spansOf } from '../../text/literals';
+import { wordsOf } from '../../text/words';
 import {
   NOTHING_HIDDEN,
   NUMBERS_HIDDEN,
@@ -12,12 +13,13 @@ import {
   sampled,
 } from './attempt';
 import type { Ask, Attempt, Way } from './attempt';
-import { FAULTS, checkTranslation } from './checks';
-import type { Fault } from './checks';
+import { checkTranslation } from './checks';
+import { FAULTS } from './checks/findings';
+import type { Fault } from './checks/findings';
+import { NAME_WORDS } from './checks/language';
 import { reword } from './wording';
 
-const ON_DOUBT = [REPHRASED];
-const ON_FAULT = [
+const OTHER_WAYS = [
   NOTHING_HIDDEN,
   NUMBERS_HIDDEN,
   REPHRASED,
@@ -34,8 +36,8 @@ const best = (attempts: Attempt[]) =>
   attempts.find(({ finding }) => !finding) ?? attempts.find(isUsable);
 
 /** Leaves out the ways that would only repeat the first question. */
-function newWays({ text, target }: TranslationTask, ways: Way[]) {
-  const asked = (way: Way) => reword(text, target, way.steps).text;
+function newWays(task: TranslationTask, ways: Way[]) {
+  const asked = (way: Way) => reword(task, way.steps).text;
   return ways.filter(way => way.sampling || asked(way) !== asked(PLAIN));
 }
 
@@ -92,7 +94,12 @@ async function tryWays(ask: Ask, task: TranslationTask): Promise<Attempt> {
   if (!first.finding) {
     return first;
   }
-  const ways = newWays(task, first.finding.isDoubt ? ON_DOUBT : ON_FAULT);
+  // Pressed hard enough, a model would turn a right "Taxi" into something else.
+  const mayBeName =
+    first.finding.fault === 'untranslated' &&
+    first.finding.isDoubt &&
+    wordsOf(task.text).length <= NAME_WORDS;
+  const ways = newWays(task, mayBeName ? [REPHRASED] : OTHER_WAYS);
   const others = await Promise.all(ways.map(way => ask(task, way)));
   return best([first, ...others]) ?? first;
 }

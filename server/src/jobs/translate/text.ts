@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { isWrittenIn } from '@wayword/contract/scripts';
 import type { CallContext } from '@wayword/contract/stream';
 import type { TranslationTask, Translator } from '../../engines/types';
@@ -11,7 +12,7 @@ import { splitIntoUnits } from './units';
 import { isSentence } from './wording';
 
 /** At most this share of a list's rows may stay as they are. */
-const STUBBORN_ROWS = 1 / 4;
+const STUBBORN_ROWS = 1 / 2;
 
 async function translateUnit(
   ask: Ask,
@@ -38,7 +39,10 @@ export async function translateText(
   { signal, onUpdate }: CallContext,
 ): Promise<string> {
   const ended = new AbortController();
-  const ask = askerOn(engine, AbortSignal.any([signal, ended.signal]));
+  const stopped = AbortSignal.any([signal, ended.signal]);
+  // Every sentence listens to it.
+  setMaxListeners(0, stopped);
+  const ask = askerOn(engine, stopped);
   const attemptAt = memoize((text: string) =>
     translateUnit(ask, { ...task, text }),
   );

@@ -17,9 +17,9 @@ const OPENING = new RegExp(
 );
 const CLOSING = new RegExp(`(?:\\s|${EMOJI})*$`, 'u');
 const ITEM_NUMBER = /^\s*\d{1,3}\.\s+/;
-/** A price at the end of a row, with any dots that lead to it. */
+/** A price at the end of a row, with any dots that lead to it. A year is none. */
 const PRICE =
-  /(?:\s|[.·…_]{2}|(?<=\p{sc=Han}))[\s.·…_:–—-]*(?:\p{Sc}\s?\d[\d.,]*(?<=\d)|\d[\d.,]*\s?\p{Sc}|\d+(?:[.,]\d{2,3})+|\d{3,})\s*$/u;
+  /(?<![\d\s])(?:\s|[.·…_]{2})[\s.·…_:–—-]*(?:\p{Sc}\s?\d[\d.,]*(?<=\d)|\d[\d.,]*\s?\p{Sc}|\d+(?:[.,]\d{2,3})+|(?!19\d\d|20[0-4][1-9])\d{3,})\s*$/u;
 
 /** Cuts a text into what the model translates one by one. Joined, the units lay out the translation. */
 export function splitIntoUnits(

@@ -1,7 +1,9 @@
 import { languageOf } from '@wayword/contract/languages';
 import type { LanguageCode, Script } from '@wayword/contract/languages';
+import type { TranslationTask } from '../../engines/types';
 import { cutAround, spansOf } from '../../text/literals';
 import type { Span } from '../../text/literals';
+import { memoize } from '../../text/memoize';
 import { capitalise } from '../../text/words';
 
 /** A text as it is put to the model, and the way back from the model's reply. */
@@ -9,7 +11,10 @@ export interface Wording {
   text: string;
   restore(reply: string): string;
 }
-export type Rewording = (text: string, target: LanguageCode) => Wording;
+export type Rewording = (
+  text: string,
+  pair: Record<'source' | 'target', LanguageCode>,
+) => Wording;
 
 const unchanged = (text: string): Wording => ({
   text,
@@ -17,18 +22,14 @@ const unchanged = (text: string): Wording => ({
 });
 
 /** Applies the steps in order, and undoes them in reverse. */
-export const reword = (
-  text: string,
-  target: LanguageCode,
-  steps: Rewording[],
-) =>
+export const reword = (task: TranslationTask, steps: Rewording[]) =>
   steps.reduce((outer, step): Wording => {
-    const inner = step(outer.text, target);
+    const inner = step(outer.text, task);
     return {
       text: inner.text,
       restore: reply => outer.restore(inner.restore(reply)),
     };
-  }, unchanged(text));
+  }, unchanged(task.text));
 
 /** Whether the text ends as a sentence does, unlike a word, a sign or a dish. */
 export const isSentence = (text: string) =>
@@ -64,7 +65,7 @@ export const hide =
   };
 
 /** Models half translate text in capitals. Codes and short acronyms stay as they are. */
-export const calmCapitals: Rewording = (text, target) => {
+export const calmCapitals: Rewording = (text, { target }) => {
   if (
     /[\p{Ll}\p{Lo}]/u.test(text.replaceAll('ß', '')) ||
     !/\p{Lu}{4}|\p{Lu}{2} \p{Lu}{2}/u.test(text)
@@ -91,7 +92,7 @@ const WRAPPED =
   /^(?:["“„«「]|\*\*)\s*([^"“”„«»「」]*?)\s*(?:["”“»」]|\*\*)([.。]?)$/;
 
 /** Undoes what models do to the outside of a text: quotes, bold, and a full stop gained or lost. */
-export const keepOutline: Rewording = (text, target) => ({
+export const keepOutline: Rewording = (text, { target }) => ({
   text,
   restore(reply) {
     const bare = QUOTED.test(text)
@@ -113,7 +114,7 @@ export const keepOutline: Rewording = (text, target) => ({
  * Quotes show that a sentence is text and not a request. Small letters and a
  * full stop show that a few words are no name.
  */
-export const rephrase: Rewording = (text, target) => {
+export const rephrase: Rewording = (text, { target }) => {
   if (isSentence(text)) {
     return unchanged(QUOTED.test(text) ? text : `"${text}"`);
   }
@@ -123,3 +124,29 @@ export const rephrase: Rewording = (text, target) => {
       /^\p{Lu}/u.test(text) ? capitalise(reply, target) : reply,
   };
 };
+
+const separatorsOf = memoize((lang: LanguageCode) => {
+  const [group, decimal] = new Intl.NumberFormat(lang, {
+    numberingSystem: 'latn',
+  })
+    .format(10000.5)
+    .replace(/\d/g, '');
+  return { group, decimal };
+});
+
+/** Models copy German "1.500" into English, where it reads as one and a half. */
+export const regroupThousands: Rewording = (text, { source, target }) => ({
+  text,
+  restore: reply =>
+    reply.replace(
+      /(?<![\w.,/=])[1-9]\d{0,2}([.,])\d{3}(?![.,]?\d)/g,
+      (number, mark) => {
+        const { group = '', decimal } = separatorsOf(target);
+        const misleads =
+          mark === decimal &&
+          mark === separatorsOf(source).group &&
+          text.includes(number);
+        return misleads ? number.replace(mark, group) : number;
+      },
+    ),
+});

@@ -1,13 +1,9 @@
-import type { LanguageCode } from '@wayword/contract/languages';
 import { writesSpaces } from '@wayword/contract/scripts';
-import { impliedNumbers, quantitiesIn } from '../../text/numbers/quantities';
-import type { Quantity } from '../../text/numbers/quantities';
-import { spellsNumbers } from '../../text/numbers/spell';
-
-interface Side {
-  text: string;
-  lang: LanguageCode;
-}
+import { impliedNumbers, quantitiesIn } from '../../../text/numbers/quantities';
+import type { Quantity } from '../../../text/numbers/quantities';
+import { spellsNumbers } from '../../../text/numbers/spell';
+import { doubt, wrong } from './findings';
+import type { Check, Side } from './findings';
 
 /** Translators turn these into metric units. */
 const IMPERIAL: [RegExp, (value: number) => number][] = [
@@ -56,11 +52,8 @@ function conversions(text: string, others: Quantity[]) {
 const IDIOM =
   /\b(?:h[aá]l[bfv]|viertel|puoli|pool|wpół|půl|pol\b|fél|pus|setengah|quin[zcd])|пол|пів|четверть/i;
 
-/** Says whether a translation has surely, or only perhaps, changed a number. */
-export function compareNumbers(
-  source: Side,
-  result: Side,
-): 'changed' | 'unclear' | undefined {
+/** Every number must be on both sides, in any form: 10,000 may be 1万, and 7 pm 19:00. */
+export const checkNumbers: Check = (source, result) => {
   const sides = [source, result];
   const knowsWords = sides.every(({ lang }) => spellsNumbers(lang));
   const [before = [], after = []] = sides.map(({ text, lang }) =>
@@ -72,7 +65,7 @@ export function compareNumbers(
     ),
   );
   if (before.length + after.length === 0) {
-    return undefined;
+    return false;
   }
   const converted = [
     ...conversions(source.text, after),
@@ -107,9 +100,25 @@ export function compareNumbers(
     (isSwapped && (newDigits.length > 0 || areWordsPlain)) ||
     (knowsWords && valuesOf(newDigits).some(value => value > SMALL))
   ) {
-    return 'changed';
+    return wrong('number');
   }
-  return isSwapped || gained.some(({ inDigits }) => inDigits)
-    ? 'unclear'
-    : undefined;
-}
+  return (
+    (isSwapped || gained.some(({ inDigits }) => inDigits)) && doubt('number')
+  );
+};
+
+const CURRENCY = /\p{Sc}/gu;
+const SIGN = /(?<![\p{L}\p{N}])[+−-](?=\p{Nd})/gu;
+
+/** Either may be put in words, but one currency must not turn into another. */
+export const checkSigns: Check = (source, result) => {
+  const [before = '', after = ''] = [source, result].map(({ text }) =>
+    text.normalize('NFKC'),
+  );
+  const lacks = (pattern: RegExp, from: string, other: string) =>
+    from.match(pattern)?.some(mark => !other.includes(mark));
+  if (lacks(CURRENCY, before, after) && lacks(CURRENCY, after, before)) {
+    return wrong('number');
+  }
+  return lacks(SIGN, before, after) && doubt('number');
+};

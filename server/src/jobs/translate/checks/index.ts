@@ -1,0 +1,116 @@
+import type { LanguageCode } from '@wayword/contract/languages';
+import { splitSentences } from '@wayword/contract/sentences';
+import type { TranslationTask } from '../../../engines/types';
+import { describe, doubt, wrong } from './findings';
+import type { Check, Finding, Side } from './findings';
+import { checkLanguage, checkScript } from './language';
+import { checkNumbers, checkSigns } from './numbers';
+
+const checkPresence: Check = (source, result) => {
+  if (result.size === 0) {
+    return wrong('empty');
+  }
+  // "Twelve" may become "12", but "Gate 12" may not.
+  return (
+    result.words.length === 0 &&
+    /\p{Nd}/u.test(source.text) &&
+    (source.words.length > 1 ? wrong : doubt)('dropped')
+  );
+};
+
+const checkLiterals: Check = (source, result) => {
+  const list = ({ literals }: Side) => literals.toSorted().join(' ');
+  return list(source) !== list(result) && wrong('literal');
+};
+
+/** How often the most repeated stretch of words comes in a row. */
+function longestRepeat({ lower }: Side) {
+  let most = 1;
+  for (let period = 1; period <= lower.length / 2; period++) {
+    let run = 0;
+    lower.forEach((word, index) => {
+      run = word === lower[index - period] ? run + 1 : 0;
+      most = Math.max(most, 1 + Math.floor(run / period));
+    });
+  }
+  return most;
+}
+
+const checkLoops: Check = (source, result) => {
+  const extra = longestRepeat(result) - longestRepeat(source);
+  if (extra > 1) {
+    return wrong('looping');
+  }
+  // Many languages double a word: "anak-anak", "pole pole".
+  return extra > 0 && source.words.length === 1 && doubt('looping');
+};
+
+/** Short texts vary most, so both lengths get this much added before they compare. */
+const SLACK = 10;
+
+const checkLength: Check = (source, result) => {
+  const ratio = (result.size + SLACK) / (source.size + SLACK);
+  const excess = Math.max(ratio, 1 / ratio);
+  return (
+    excess > 1.8 &&
+    (excess > 2.3 ? wrong : doubt)(ratio > 1 ? 'invented' : 'dropped')
+  );
+};
+
+/** Line breaks, tags, entities, percent escapes, Markdown and placeholders. */
+const MARKUP = [
+  /\n/,
+  /<\/?\w+>/,
+  /&#?\w+;/,
+  /%2[0-7]\p{L}/u,
+  /\*\*|```/,
+  /[{}]/,
+  /\ufffd/,
+];
+
+const checkAdditions: Check = (source, result) => {
+  if (MARKUP.some(mark => mark.test(result.text) && !mark.test(source.text))) {
+    return wrong('invented');
+  }
+  const count = ({ text, lang }: Side) => splitSentences(text, lang).length;
+  return (
+    result.size > 1.5 * source.size + SLACK &&
+    count(result) > count(source) &&
+    doubt('invented')
+  );
+};
+
+const asks = (text: string, lang: LanguageCode) =>
+  (lang === 'el' ? /[?;\u037e]/ : /[?？؟՞፧]/).test(text);
+/** These ask with a particle, and often with no mark. */
+const UNMARKED_QUESTIONS = ['ja', 'th', 'lo', 'km', 'my', 'bo'];
+
+const checkQuestion: Check = (source, result) =>
+  asks(source.text.trimEnd().slice(-1), source.lang) &&
+  !asks(result.text, result.lang) &&
+  !UNMARKED_QUESTIONS.includes(result.lang) &&
+  wrong('answered');
+
+const CHECKS = [
+  checkPresence,
+  checkLoops,
+  checkLiterals,
+  checkScript,
+  checkLanguage,
+  checkNumbers,
+  checkSigns,
+  checkAdditions,
+  checkLength,
+  checkQuestion,
+];
+
+/** The worst thing about a translation of one sentence, if anything is amiss. */
+export function checkTranslation(
+  task: TranslationTask,
+  translation: string,
+): Finding | undefined {
+  const source = describe(task.text, task.source);
+  const result = describe(translation, task.target);
+  const findings = CHECKS.flatMap(check => check(source, result) || []);
+  return findings.find(({ isDoubt }) => !isDoubt) ?? findings[0];
+}
