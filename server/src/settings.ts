@@ -39,7 +39,7 @@ const variables = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: whole(0, 65535).default(8787),
   THREADS: whole(1, 256).default(DEFAULT_THREADS),
-  QUEUE_SIZE: whole(8, 10_000).default(32),
+  QUEUE_SIZE: whole(6, 10_000).default(24),
   IDLE_UNLOAD_MINUTES: whole(0, 10_000).default(15),
   MODELS_DIR: z.string().default(DEFAULT_FOLDER),
   MODELS_HUB: webAddress.default(DEFAULT_HUB),

@@ -3,10 +3,10 @@ import { ApiError } from '@wayword/contract/errors';
 
 /** Each engine's part of the queue, so that a rush on one leaves room for the others. */
 const PARTS: Record<EngineName, number> = {
-  translate: 5 / 8,
-  ocr: 1 / 8,
-  transcribe: 1 / 8,
-  tutor: 1 / 8,
+  translate: 1 / 2,
+  ocr: 1 / 6,
+  transcribe: 1 / 6,
+  tutor: 1 / 6,
 };
 
 /** Runs `work` in a place of the queue, or throws `busy` at once if there is none. */

@@ -10,8 +10,8 @@ import {
 import { eventually, outcome } from '../support/client';
 import { startFakeServer } from '../support/fakeServer';
 
-/** Five places for translation, and one for each other engine. */
-const env = { QUEUE_SIZE: '8' };
+/** Three places for translation, and one for each other engine. */
+const env = { QUEUE_SIZE: '6' };
 
 async function serverWithBusyTutor() {
   const gate = createGate();
@@ -80,7 +80,7 @@ it('gives each of many clients its own reply, whatever order they finish in', as
         ),
     ),
   });
-  const texts = Array(6)
+  const texts = Array(4)
     .fill(['The station is near.', 'The museum is closed.', 'My room is cold.'])
     .flat();
   const replies = texts.map(text =>
