@@ -91,6 +91,7 @@ describe('the story', () => {
     ['a preamble', `Sure! Here is your story:\n\n${MIA.body}`],
     ['a heading', `## Who is Toby?\n${MIA.body}`],
     ['a bold title', `**Hello, Toby!**\n\n${MIA.body}\n\n---\nThe End`],
+    ['a label', `${MIA.body}\n\n[End of story]`],
     ['emphasis', MIA.body.replace('beach', '**beach**')],
     ['a repeated sentence', `${MIA.body} His name is Toby.`],
   ])('loses %s', async (_, story) => {
@@ -102,6 +103,14 @@ describe('the story', () => {
     const { body, calls } = await write({ stories: [story] });
     expect(body).toBe(story.slice(0, story.indexOf(' Her argument')));
     expect(calls[0].written).not.toContain('audit');
+  });
+
+  it('is stopped when it loops', async () => {
+    const { body, calls } = await write({
+      stories: [MIA.body + '\n\n***'.repeat(900)],
+    });
+    expect(body).toBe(MIA.body);
+    expect(calls[0].written.length).toBeLessThan(body.length + 100);
   });
 
   it('is continued when too short', async () => {

@@ -2,8 +2,8 @@ import type { ChatReply, ChatRequest } from '@wayword/contract/api';
 import { ApiError } from '@wayword/contract/errors';
 import type { CallContext } from '@wayword/contract/stream';
 import type { Generator, Turn, WithEngine } from '../../engines/types';
-import { writeUntil } from '../tutorWriting';
-import { createLoopGuard } from './loopGuard';
+import { createLoopGuard } from '../tutor/loopGuard';
+import { writeUntil } from '../tutor/writeUntil';
 import { chatPrompt } from './prompt';
 
 export const MAX_REPLY_TOKENS = 512;

@@ -3,7 +3,8 @@ import { ApiError } from '@wayword/contract/errors';
 import { languageName, type LanguageCode } from '@wayword/contract/languages';
 import type { Segment } from '@wayword/contract/sentences';
 import type { Generated } from '../../engines/types';
-import { writeUntil } from '../tutorWriting';
+import { createLoopGuard } from '../tutor/loopGuard';
+import { writeUntil } from '../tutor/writeUntil';
 import { storyPrompt } from './prompts';
 import {
   asPlainText,
@@ -25,7 +26,8 @@ const MAX_TOKENS = 1000;
 /** "Here is your story:", or the task said back. */
 const PREAMBLE = /^(.{0,120}[:：]|.*CEFR.*)\s*\n/;
 const HEADING_OR_BULLET = /^ *(#.*|\*\*[^*\n]*\*\* *$|-{3,}|\d+\. |\* )/gm;
-const ENDS_IN_A_MARK = /\p{P}$/u;
+/** A title or a label such as "[Part 2]" has none. */
+const CLOSING_MARK = /[\p{Po}\p{Pf}」』]\p{P}*$/u;
 
 /** The whole sentences of a model's story, without what it put around them. */
 function storySentences({ text, cutOff }: Generated, lang: LanguageCode) {
@@ -33,11 +35,12 @@ function storySentences({ text, cutOff }: Generated, lang: LanguageCode) {
     .trim()
     .replace(PREAMBLE, '')
     .replace(HEADING_OR_BULLET, '');
-  return sentencesOf(asPlainText(story, lang).trim(), lang)
-    .slice(0, cutOff ? -1 : undefined)
-    .filter(
-      sentence => lacksFullStops(lang) || ENDS_IN_A_MARK.test(sentence.text),
-    );
+  const sentences = sentencesOf(asPlainText(story, lang).trimStart(), lang);
+  return sentences.filter(
+    sentence =>
+      (sentence.gap || !cutOff) &&
+      (lacksFullStops(lang) || CLOSING_MARK.test(sentence.text)),
+  );
 }
 
 /** Adds the sentences that are new, and ends at the last one that fits. */
@@ -73,13 +76,14 @@ export async function writeBody(
   let body = '';
   for (let round = 0; round < ROUNDS; round++) {
     const wordsBefore = foldedWords(body, lang).length;
+    const inspect = createLoopGuard();
     const story = await writeUntil(
       generator,
       { prompt: storyPrompt(task, body), maxTokens: MAX_TOKENS, signal },
       text => {
         const words = wordsBefore + foldedWords(text, lang).length;
         report(words / MAX_WORDS);
-        return words > MAX_WORDS;
+        return words > MAX_WORDS || inspect(text).isLoop;
       },
     );
     body = extend(body, storySentences(story, lang), lang);

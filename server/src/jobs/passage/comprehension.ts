@@ -1,7 +1,7 @@
 import type { LanguageCode } from '@wayword/contract/languages';
 import { MIN_QUESTIONS } from '@wayword/contract/questions';
 import * as z from 'zod';
-import { writeUntil } from '../tutorWriting';
+import { writeUntil } from '../tutor/writeUntil';
 import { draftSchema, type Draft } from './draft';
 import { draftFault, survivesSecondReading } from './draftChecks';
 import { questionPrompt } from './prompts';

@@ -1,6 +1,6 @@
 import type { LanguageCode } from '@wayword/contract/languages';
 import { isValidQuestion } from '@wayword/contract/questions';
-import { writeUntil } from '../tutorWriting';
+import { writeUntil } from '../tutor/writeUntil';
 import { favoursWrongChoice } from './answerKey';
 import { shuffleChoices, type Draft } from './draft';
 import { verdictPrompt } from './prompts';

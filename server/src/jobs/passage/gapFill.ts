@@ -5,13 +5,15 @@ import { findOwnWords } from '@wayword/contract/ownWords';
 import { shuffle } from 'es-toolkit';
 import { splitIntoTokens } from '../../text/words';
 import type { Draft } from './draft';
-import { sentencesOf, foldedWords } from './prose';
+import { foldedWords, sentencesOf } from './prose';
 
 export const GAP = '_____';
 /** In words. A shorter sentence gives the reader nothing to go by. */
 const SHORTEST_SENTENCE = 4;
 /** A very long sentence is asked about in parts. */
 const SENTENCE_OR_CLAUSE = /.{80,}?[,;،] (?=.{50})|.+/gu;
+/** Left over where speech runs across sentences. */
+const LONE_QUOTE = /^["“](?!.*["”])|(?<!["“].*)["”]$/gu;
 const OWN_WORD_BONUS = 100;
 
 /** A word or phrase that could be left out of its sentence. */
@@ -122,7 +124,7 @@ export function gapFillDrafts(
     }
   }
   return chosen.map(gap => ({
-    question: gap.question,
+    question: gap.question.replace(LONE_QUOTE, ''),
     answer: gap.text,
     wrong: wrongChoices(gap, gaps, lang),
   }));

@@ -1,5 +1,6 @@
 /** In characters. Shorter repeats are drills and emphasis: "very, very, very good". */
 const SHORTEST_LOOP = 80;
+const RULED_LINE = /^[-:| ]+$/;
 
 /**
  * Watches a growing reply. Streamed text cannot be taken back, so words that
@@ -26,7 +27,7 @@ export function createLoopGuard() {
       // A correction may say a sentence twice; a third time in a row is a loop.
       isLoop:
         repeat.length >= Math.max(SHORTEST_LOOP, 2 * period) &&
-        /\p{L}/u.test(repeat),
+        !RULED_LINE.test(repeat),
     };
   };
 }
