@@ -37,6 +37,20 @@ export const selectHistory = createSelector(selectTranslations, all =>
 export const selectIsFavourite = (state: RootState, id: string) =>
   selectTable(state, 'translations').get(id)?.isFavourite ?? false;
 
+/** The side of the latest translation that is not in the user's own language. */
+export function selectLatestForeignText(state: RootState) {
+  // With History off, a result is only on screen.
+  const shown = Object.values(state.translate.outcomes).flatMap(outcome =>
+    outcome?.status === 'done' ? outcome.result : [],
+  );
+  const [latest] = [...shown, ...selectHistory(state).slice(0, 1)].sort(
+    newestFirst,
+  );
+  return latest?.targetLang === state.settings.nativeLang
+    ? latest.sourceText
+    : latest?.translatedText;
+}
+
 /** Makes a fresh result into a record, and keeps it if History is on. */
 export const recordTranslation =
   (

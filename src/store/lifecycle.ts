@@ -1,5 +1,7 @@
 import { defaultSettings } from '../settings/defaults';
 import { RECORD_KINDS } from '../types/records';
+import { failAbandonedMessages } from './conversations';
+import { resumePhrasebook } from './phrasebook';
 import { loadRecords } from './records';
 import { followEngines } from './server';
 import { settingsChanged } from './slices/settings';
@@ -22,6 +24,7 @@ const openStorage =
     for (const kind of RECORD_KINDS) {
       await dispatch(loadRecords(kind));
     }
+    dispatch(failAbandonedMessages());
   };
 
 /** Starts the app, and gives the function that stops it. */
@@ -32,6 +35,7 @@ export const startApp =
       dispatch(statusChanged({ isOnline }));
       if (isOnline && getState().status.isStarted) {
         dispatch(followEngines());
+        dispatch(resumePhrasebook());
       }
     });
     dispatch(openStorage());

@@ -1,4 +1,5 @@
 import uuid from 'react-native-uuid';
+import { latestFirst } from '../types/fields';
 import type { RecordChange, RecordKind } from '../types/records';
 import { kindsIn, recordsChanged, type RecordTable } from './slices/records';
 import { showToast } from './slices/toast';
@@ -20,10 +21,7 @@ export const newRecord = () => ({
   createdAt: new Date().toISOString(),
 });
 
-export const newestFirst = (
-  a: { createdAt: string },
-  b: { createdAt: string },
-) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt);
+export const newestFirst = latestFirst('createdAt');
 
 /** Records load behind the first screen. Await this before relying on having them all. */
 export const loadRecords =

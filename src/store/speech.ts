@@ -1,11 +1,15 @@
 import type { LanguageCode } from '@wayword/contract/languages';
+import { NO_VOICE } from '../constants/messages';
 import { chooseVoices } from '../speech/voices';
 import { statusChanged } from './slices/status';
 import { showToast } from './slices/toast';
-import type { AppThunk } from './types';
+import type { AppThunk, RootState } from './types';
 
 /** Speaking and listening share this task, so that starting one ends the other. */
 export const AUDIO_TASK = 'audio';
+
+export const selectHasVoice = (state: RootState, lang: LanguageCode) =>
+  lang in state.status.voices;
 
 export const refreshVoices =
   (): AppThunk<Promise<void>> =>
@@ -51,6 +55,14 @@ export const speak =
       dispatch(statusChanged({ speaking: undefined }));
     }
   };
+
+/** For a menu item, which can't be greyed out as a Speak button is. */
+export const speakOrExplain =
+  (text: string, lang: LanguageCode): AppThunk =>
+  (dispatch, getState) =>
+    selectHasVoice(getState(), lang)
+      ? dispatch(speak(text, lang))
+      : dispatch(showToast({ message: NO_VOICE }));
 
 /** Stops any speech, or only that of `text`. */
 export const stopSpeaking =

@@ -11,3 +11,14 @@ export const languagePair = z.object({
   targetLang: languageCode,
 });
 export type LanguagePair = z.infer<typeof languagePair>;
+
+/** A sort order by one of a record's moments. */
+export const earliestFirst =
+  <Field extends string>(field: Field) =>
+  (a: Record<Field, string>, b: Record<Field, string>) =>
+    Number(a[field] > b[field]) - Number(a[field] < b[field]);
+
+export const latestFirst =
+  <Field extends string>(field: Field) =>
+  (a: Record<Field, string>, b: Record<Field, string>) =>
+    Number(a[field] < b[field]) - Number(a[field] > b[field]);
