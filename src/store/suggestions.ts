@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { AUTO } from '@wayword/contract/languages';
-import { search } from '../text/search';
+import { search, type SearchIndex } from '../text/search';
 import type { SavedPhrase } from '../types/phrasebook';
 import type { Translation } from '../types/translation';
 import { indexPhrases, selectTranslationIndex } from './history';
@@ -10,23 +10,17 @@ import type { RootState } from './types';
 const MOST = 3;
 const WORTH_SEARCHING = /\S\S|\p{Script=Han}/u;
 
-/** A phrasebook's phrase as a result. It keeps its id, so that it is starred only once. */
-export const asTranslation = (
-  phrase: SavedPhrase | Translation,
-): Translation => ({
-  origin: 'text',
-  isFavourite: false,
-  inHistory: false,
-  createdAt: new Date().toISOString(),
-  ...phrase,
-});
-
 const selectKnownForPair = createSelector(
   selectTranslationIndex,
   (state: RootState) => selectTable(state, 'phrases'),
   (state: RootState) => state.settings.source,
   (state: RootState) => state.settings.target,
-  (translations, phrases, source, target) =>
+  (
+    translations,
+    phrases,
+    source,
+    target,
+  ): SearchIndex<SavedPhrase | Translation> =>
     [...translations, ...indexPhrases([...phrases.values()])].filter(
       ({ item }) =>
         item.targetLang === target &&

@@ -2,7 +2,7 @@ import type { WordReply } from '@wayword/contract/api';
 import { foldCase } from '@wayword/contract/fold';
 import { writesSpaces } from '@wayword/contract/scripts';
 import type { CardContent } from '../types/card';
-import type { Phrase } from '../types/translation';
+import type { Phrase, Translation } from '../types/translation';
 
 /** Where no spaces are written, a longer run is a phrase. */
 const UNSPACED_WORD = /^[\p{L}\p{M}]{1,6}$/u;
@@ -37,4 +37,15 @@ export const cardOf = (phrase: Phrase): CardContent => ({
 
 /** A text with its translation, as the subject of a chat. */
 export const aboutText = (text: string, translation: string) =>
-  `${text}\n${translation}`;
+  `${text} (${translation})`;
+
+/** A phrasebook's phrase as a result. It keeps its id, so that it is starred only once. */
+export const asTranslation = (
+  phrase: Phrase & { id: string },
+): Translation => ({
+  origin: 'text',
+  isFavourite: false,
+  inHistory: false,
+  createdAt: new Date().toISOString(),
+  ...phrase,
+});

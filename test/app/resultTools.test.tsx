@@ -172,6 +172,7 @@ test.each([true, false])(
         phrases: [
           {
             id: 'p',
+            english: 'One ticket, please',
             sourceText: 'One ticket, please',
             translatedText: 'Un billete, por favor',
             sourceLang: 'en',

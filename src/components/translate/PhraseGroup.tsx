@@ -2,19 +2,20 @@ import { memo } from 'react';
 import { Keyboard } from 'react-native';
 import { reopenTranslation } from '../../store/composer';
 import { useAppDispatch } from '../../store/hooks';
-import { asTranslation } from '../../store/suggestions';
+import { asTranslation } from '../../translate/phrases';
 import type { SavedPhrase } from '../../types/phrasebook';
+import type { Translation } from '../../types/translation';
 import { Group, Row } from '../ui';
 
 interface Props {
   caption: string;
-  phrases: SavedPhrase[];
+  phrases: (SavedPhrase | Translation)[];
 }
 
 /** Known translations, each of which opens with no call. */
 export default memo(function PhraseGroup({ caption, phrases }: Props) {
   const dispatch = useAppDispatch();
-  const open = (phrase: SavedPhrase) => {
+  const open = (phrase: SavedPhrase | Translation) => {
     Keyboard.dismiss();
     dispatch(reopenTranslation(asTranslation(phrase)));
   };
