@@ -3,7 +3,6 @@ import { RECORD_KINDS } from '../types/records';
 import { dictationSlice } from './slices/dictation';
 import { faceToFaceSlice } from './slices/faceToFace';
 import { phrasebookSlice } from './slices/phrasebook';
-import { readingSlice } from './slices/reading';
 import { recordsReducer } from './slices/records';
 import { scanSlice } from './slices/scan';
 import { settingsSlice } from './slices/settings';
@@ -18,7 +17,6 @@ const slices = combineSlices(
   dictationSlice,
   faceToFaceSlice,
   phrasebookSlice,
-  readingSlice,
   scanSlice,
   settingsSlice,
   statusSlice,

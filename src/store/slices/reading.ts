@@ -1,7 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const readingSlice = createSlice({
-  name: 'reading',
-  initialState: {},
-  reducers: {},
-});
