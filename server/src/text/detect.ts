@@ -9,7 +9,7 @@ import { separateLiterals } from './literals';
 const WIDESPREAD = 'en es fr de it pt id ru ar hi zh'.split(' ');
 
 /** Head starts for a single word. They shrink as the text grows. */
-const HEAD_START = { likely: 2, widespread: 0.7 };
+const HEAD_START = { likely: 3, widespread: 1 };
 
 /** The script that a text is written in, whatever names and terms it quotes. */
 export function mainScript(text: string) {
@@ -42,7 +42,7 @@ export function detectLanguage(
   const fit = (script === 'Han' ? scoreByCharacters : scoreByStatistics)(
     words.join(' '),
   );
-  const doubt = 1 / Math.max(1, words.length);
+  const doubt = Math.max(1, words.length) ** -1.5;
   const scores = candidates.map(
     lang =>
       fit(lang) +

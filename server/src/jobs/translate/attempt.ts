@@ -8,7 +8,7 @@ import type {
 import { isChinese, toChineseScript } from '../../text/chinese';
 import { findLiterals, spansOf } from '../../text/literals';
 import type { Span } from '../../text/literals';
-import { NUMERAL } from '../../text/numbers/quantities';
+import { NUMERAL } from '../../text/numbers/numerals';
 import { checkTranslation } from './checks';
 import { sizeOf, wrong } from './checks/findings';
 import type { Finding } from './checks/findings';

@@ -1,119 +1,85 @@
 import type { LanguageCode } from '@wayword/contract/languages';
+import {
+  NUMERAL,
+  readAmount,
+  readTime,
+  tellsTime,
+  toAsciiDigits,
+} from './numerals';
+import type { Quantity } from './numerals';
 import { readNumberWords } from './terms';
 import { monthsOf, plainLetters } from './vocabulary';
 
-export interface Quantity {
-  /** What it may stand for. "4.50" is [4.5], or [4, 50] as in "4 euros 50". */
-  readings: number[][];
-  inDigits: boolean;
-  /** The 5 of "5 million". */
-  unscaled?: number[];
-  /** A time of day, which languages word in many ways. */
-  isTime?: boolean;
-}
-
-/** Digits of any script, with the separators inside a number. */
-export const NUMERAL =
-  /\p{Nd}{1,3}(?:[ \u00a0\u202f'’]\p{Nd}{3})+(?!\p{Nd})(?:[.,]\p{Nd}+)?|\p{Nd}+(?:[.,:٫٬]\p{Nd}+)*/gu;
-
-const AFTERNOON = /^ ?p\.? ?m\b/i;
-const HOUR =
-  /^ ?(?:[ap]\.? ?m\b|h(?:\b|\d|eure|or[ae]|od)|uhr|uur|час|год|[時时点點시])/i;
-
-/** Each script's digits are ten code points in a row, starting at 0 or 6 in hexadecimal. */
-const toAsciiDigits = (text: string) =>
-  text.replace(/\p{Nd}/gu, digit => {
-    const code = digit.codePointAt(0) as number;
-    const startsAtZero = /\p{Nd}/u.test(String.fromCodePoint(code & ~15));
-    return String((code & 15) - (startsAtZero ? 0 : 6));
-  });
-
-function readNumeral(numeral: string, after: string): Quantity {
-  const groups = numeral.split(/\D/);
-  const parts = groups.map(Number);
-  const [first = 0, ...rest] = parts;
-  const isGrouped = /^[1-9]\d{0,2}([^\d:])(?:\d{2,3}\1)*\d{3}$/.test(numeral);
-  if (isGrouped) {
-    // With spaces it may be a phone number, or a row of numbers.
-    return {
-      readings: [
-        [Number(groups.join(''))],
-        ...(numeral.includes(' ') ? [parts] : []),
-      ],
-      inDigits: true,
-    };
-  }
-  const fraction = groups.length > 1 ? groups.pop() : '0';
-  const value = Number(`${groups.join('')}.${fraction}`);
-  const readings = [[value]];
-  const minutes = rest.filter(Boolean);
-  if (groups.length > 1 || fraction?.length !== 1 || numeral.includes(':')) {
-    readings.push([first, ...minutes]);
-  }
-  const isTime = first <= 24 && (numeral.includes(':') || HOUR.test(after));
-  if (isTime && (first > 12 || AFTERNOON.test(after))) {
-    readings.push([first > 12 ? first - 12 : first + 12, ...minutes]);
-  }
-  if (/^[km]\b/i.test(after)) {
-    readings.push([value * (/^k/i.test(after) ? 1e3 : 1e6)]);
-  }
-  if (/^(19|20)\d\d$/.test(numeral)) {
-    readings.push([first % 100]);
-  }
-  return { readings, inDigits: true, isTime };
-}
-
 const valueOf = ({ readings }: Quantity) => readings[0]?.[0] as number;
-const inWords = (value: number): Quantity => ({
-  readings: [[value]],
-  inDigits: false,
-});
-const isScale = (term?: Quantity) =>
-  term !== undefined && !term.inDigits && /^100+$/.test(String(valueOf(term)));
+const isScale = (term: Quantity) =>
+  !term.inDigits && /^100+$/.test(String(valueOf(term)));
+
+/** Whether two neighbours belong to one number. */
+function continues(previous: Quantity, next: Quantity) {
+  if (previous.inDigits || next.inDigits) {
+    return isScale(previous) || isScale(next);
+  }
+  const [a, b] = [valueOf(previous), valueOf(next)];
+  return isScale(next) || (a % 10 === 0 && b < a) || (a < 10 && b < 10);
+}
 
 /** Adds up the terms of "two hundred five", "5.69 million" or "1万6千". */
 function combine(terms: Quantity[], lang: LanguageCode): Quantity {
   if (terms.length === 1) {
     return terms[0] as Quantity;
   }
+  const values = terms.map(valueOf);
+  // Years and room numbers may be said digit by digit.
+  if (values.every(value => value < 10)) {
+    return { readings: [[Number(values.join(''))], values], inDigits: false };
+  }
+  const digits = terms.filter(term => term.inDigits).map(valueOf);
   let total = 0;
   // Swahili says "million 5".
-  for (const term of lang === 'sw' ? terms.toReversed() : terms) {
+  for (const term of lang === 'sw' && digits.length > 0
+    ? terms.toReversed()
+    : terms) {
     const value = valueOf(term);
     const count = total % value;
     total += isScale(term) && count ? count * value - count : value;
   }
-  return {
-    readings: [[Number(total.toPrecision(12))]],
-    unscaled: terms.filter(term => term.inDigits).map(valueOf),
-    inDigits: terms.some(term => term.inDigits),
-  };
+
+  const readings = [[Number(total.toPrecision(12))]];
+  return digits.length > 0
+    ? { readings, inDigits: true, unscaled: digits }
+    : { readings, inDigits: false };
 }
 
 const TERM = new RegExp(
-  `(${NUMERAL.source})|(\\p{L}[\\p{L}\\p{M} -]*)|\\S`,
+  `(${NUMERAL.source})|(\\p{L}[\\p{L}\\p{M}\\p{Cf} -]*)|\\S`,
   'gu',
 );
 
-/** Every number in a text, whether in digits, in words or in both. */
-export function quantitiesIn(original: string, lang: LanguageCode): Quantity[] {
-  const text = toAsciiDigits(original);
-  const terms = [...text.matchAll(TERM)].flatMap(
+/** Each numeral and word in order, with `undefined` for what is no number. */
+function termsOf(text: string, lang: LanguageCode) {
+  const readNumeral = tellsTime(text) ? readTime : readAmount;
+  return [...text.matchAll(TERM)].flatMap(
     ({ 1: numeral, 2: phrase, index }) => {
       if (numeral) {
-        return readNumeral(numeral, text.slice(index + numeral.length));
+        return readNumeral(numeral, text.slice(index + numeral.length), lang);
       }
       return phrase
         ? readNumberWords(phrase, lang).map(value =>
-            value ? inWords(value) : undefined,
+            Number.isNaN(value)
+              ? undefined
+              : { readings: [[value]], inDigits: false },
           )
         : undefined;
     },
   );
+}
+
+/** Every number in a text, whether in digits, in words or in both. */
+export function quantitiesIn(text: string, lang: LanguageCode): Quantity[] {
   const runs: Quantity[][] = [];
-  terms.forEach((term, index) => {
+  termsOf(toAsciiDigits(text), lang).forEach((term, index, terms) => {
     const previous = terms[index - 1];
-    if (term && previous && (isScale(term) || isScale(previous))) {
+    if (term && previous && continues(previous, term)) {
       runs.at(-1)?.push(term);
     } else if (term) {
       runs.push([term]);

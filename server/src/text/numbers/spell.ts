@@ -50,7 +50,7 @@ export function spellingsOf(
       )
       .map(name => spell(sets, name, value)),
   );
-  return [...new Set(spellings)].filter(spelling => !/[#$=\d]/.test(spelling));
+  return [...new Set(spellings)].filter(spelling => !/[#$%\d]/.test(spelling));
 }
 
 export const spellsNumbers = (lang: LanguageCode) =>

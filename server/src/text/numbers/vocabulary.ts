@@ -39,35 +39,38 @@ function scaleWords(locale: string): [string, number][] {
   });
 }
 
-/** Zero marks a word that only looks like a number: 千克 is a kilogram. */
+/** NaN marks a word that only looks like a number: 千克 is a kilogram. */
 const CHINESE = {
   两: 2,
   兩: 2,
   百: 100,
   千: 1000,
-  千克: 0,
-  千米: 0,
-  千卡: 0,
-  千瓦: 0,
-  百分: 0,
+  千克: NaN,
+  千米: NaN,
+  千卡: NaN,
+  千瓦: NaN,
+  百分: NaN,
 };
 
 /** Common number words that CLDR's lists lack. */
 const MORE: Partial<Record<LanguageCode, Record<string, number>>> = {
   en: { hundred: 100, dozen: 12, twice: 2, bn: 1e9, lakh: 1e5, crore: 1e7 },
   de: { hundert: 100 },
+  es: { ciento: 100 },
+  pt: { cento: 100 },
   it: { mila: 1000 },
   ar: { مئة: 100, ملايين: 1e6 },
   hi: { मिलियन: 1e6, बिलियन: 1e9 },
   gu: { મિલિયન: 1e6, બિલિયન: 1e9 },
   ja: { 千: 1000 },
+  ko: { 만큼: NaN, 만두: NaN, 조각: NaN },
   zh: CHINESE,
   'zh-Hant': CHINESE,
 };
 
-/** A language's words for 1 to 99, the hundreds, and the scales above, in plain letters. */
+/** A language's words for 0 to 99, the hundreds, and the scales above, in plain letters. */
 export const numberWordsOf = memoize((lang: LanguageCode) => {
-  const spelt = [...range(99), ...range(9, 100)].flatMap(value =>
+  const spelt = [0, ...range(99), ...range(10, 100), 2000].flatMap(value =>
     [
       ...(value <= 31 ? spellingsOf(value, lang, 'ordinal') : []),
       ...spellingsOf(value, lang, 'numbering'),

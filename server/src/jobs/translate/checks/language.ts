@@ -1,4 +1,5 @@
 import { languageOf } from '@wayword/contract/languages';
+import type { LanguageCode } from '@wayword/contract/languages';
 import { isWrittenIn, scriptsIn } from '@wayword/contract/scripts';
 import { detectLanguage, mainScript } from '../../../text/detect';
 import { isSentence } from '../wording';
@@ -30,34 +31,48 @@ export const checkScript: Check = (source, result) => {
 /** Names, dishes and cognates run to about this many words, and may rightly stay as they are. */
 export const NAME_WORDS = 3;
 
+const readsAs = (words: string[], expected: LanguageCode) =>
+  detectLanguage(words.join(' '), [expected]);
+
+const withoutNames = (words: string[]) =>
+  words.filter(word => !/^\p{Lu}\p{Ll}/u.test(word));
+
+const checkEcho: Check = (source, { words, lang }) => {
+  const fewest = isSentence(source.text) ? 1 : NAME_WORDS;
+  if (words.length === 1 || withoutNames(words).length < fewest) {
+    return doubt('untranslated');
+  }
+  // A text may hold a sentence that is in the target language already.
+  const actual = readsAs(words, lang);
+  return (
+    actual !== lang && (actual === source.lang ? wrong : doubt)('untranslated')
+  );
+};
+
 export const checkLanguage: Check = (source, result) => {
   const isCopied = (word: string) => source.lower.includes(word.toLowerCase());
-  const readsAs = (words: string[]) =>
-    detectLanguage(words.join(' '), [result.lang]);
-  const ordinary = result.words.filter(word => !/^\p{Lu}\p{Ll}/u.test(word));
   if (result.words.length > 0 && result.words.every(isCopied)) {
-    const isProse =
-      ordinary.length >= (isSentence(source.text) ? 1 : NAME_WORDS) &&
-      result.words.length > 1;
-    const lang = isProse && readsAs(result.words);
-    return (
-      lang !== result.lang &&
-      (lang === source.lang ? wrong : doubt)('untranslated')
-    );
+    return checkEcho(source, result);
   }
+  const ordinary = withoutNames(result.words);
   if (ordinary.length < NAME_WORDS) {
     return false;
   }
-  const lang = readsAs(result.words);
-  // Models answer and refuse in English, or in the language that they were asked in.
-  if (lang !== result.lang && (lang === 'en' || lang === source.lang)) {
-    return (lang === 'en' || result.lang === 'en' ? wrong : doubt)(
-      'untranslated',
-    );
-  }
   const copied = ordinary.filter(isCopied);
-  const isHalfDone =
-    copied.length >= Math.max(NAME_WORDS, ordinary.length / 2) &&
-    readsAs(copied) === source.lang;
-  return isHalfDone && doubt('untranslated');
+  const isHalfCopied = copied.length >= ordinary.length / 2;
+  const actual = readsAs(result.words, result.lang);
+  // Models answer and refuse in English, or in the language that they were asked in.
+  if (actual !== result.lang && (actual === 'en' || actual === source.lang)) {
+    // Only English has no close relative to be taken for, and a dish keeps many of its words.
+    const isSure =
+      [actual, result.lang].includes('en') &&
+      (isSentence(source.text) || !isHalfCopied);
+    return (isSure ? wrong : doubt)('untranslated');
+  }
+  return (
+    isHalfCopied &&
+    copied.length >= NAME_WORDS &&
+    readsAs(copied, result.lang) === source.lang &&
+    doubt('untranslated')
+  );
 };

@@ -1,6 +1,6 @@
 import { writesSpaces } from '@wayword/contract/scripts';
 import { impliedNumbers, quantitiesIn } from '../../../text/numbers/quantities';
-import type { Quantity } from '../../../text/numbers/quantities';
+import type { Quantity } from '../../../text/numbers/numerals';
 import { spellsNumbers } from '../../../text/numbers/spell';
 import { doubt, wrong } from './findings';
 import type { Check, Side } from './findings';
@@ -17,22 +17,41 @@ const ROUNDING = 0.04;
 /** Above this, a number can't be a word such as "both" or "Monday" put in digits. */
 const SMALL = 12;
 
+/** The values of every reading. One that comes in two readings counts once. */
 const valuesOf = (quantities: Quantity[]) =>
-  quantities.flatMap(({ readings }) => [...new Set(readings.flat())]);
+  quantities.flatMap(({ readings }) =>
+    readings.reduce((values, reading) => [
+      ...values,
+      ...reading.filter(value => !values.includes(value)),
+    ]),
+  );
 
 /** The quantities that `values` can't account for. Each value serves once. */
 function unmatched(quantities: Quantity[], values: number[]) {
   const left = [...values];
+  const count = (list: number[], value: number) =>
+    list.filter(each => each === value).length;
   const digitsFirst = quantities.toSorted(
     (a, b) => Number(b.inDigits) - Number(a.inDigits),
   );
   return digitsFirst.filter(({ readings }) => {
     const match = readings.find(reading =>
-      reading.every(value => left.includes(value)),
+      reading.every(value => count(reading, value) <= count(left, value)),
     );
-    new Set(match).forEach(value => left.splice(left.indexOf(value), 1));
+    match?.forEach(value => left.splice(left.indexOf(value), 1));
     return !match;
   });
+}
+
+/** Whether morning has become evening, or evening morning. */
+function flipsHour(before: Quantity[], after: Quantity[]) {
+  const onlyIn = (these: Quantity[], others: Quantity[]) =>
+    these
+      .flatMap(({ hour }) => hour ?? [])
+      .filter(hour => others.every(other => other.hour !== hour));
+  return onlyIn(before, after).some(hour =>
+    onlyIn(after, before).includes((hour + 12) % 24),
+  );
 }
 
 /** Both numbers of each imperial measure in `text` that `others` gives in metric. */
@@ -90,13 +109,15 @@ export const checkNumbers: Check = (source, result) => {
   const newDigits = gained.filter(
     ({ inDigits, isTime }) => inDigits && !isTime,
   );
-  const isSwapped = lost.length > 0 && gained.length > 0;
+  const isSwapped =
+    lost.length > 0 &&
+    gained.length > 0 &&
+    !sides.some(({ text }) => IDIOM.test(text));
   // Without spaces, a number word can't be told from part of another word.
-  const areWordsPlain = sides.every(
-    ({ text, lang }) => writesSpaces(lang) && !IDIOM.test(text),
-  );
+  const areWordsPlain = sides.every(({ lang }) => writesSpaces(lang));
   if (
     lost.some(({ inDigits }) => inDigits) ||
+    flipsHour(before, after) ||
     (isSwapped && (newDigits.length > 0 || areWordsPlain)) ||
     (knowsWords && valuesOf(newDigits).some(value => value > SMALL))
   ) {
