@@ -9,7 +9,7 @@ const ES_MODULES = [
   'react-redux',
   'react-error-boundary',
   'marked',
-  'github-slugger',
+  '@exodus/bytes',
 ];
 
 module.exports = {
