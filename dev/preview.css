@@ -48,3 +48,36 @@ body {
   margin: 0 auto;
   overflow: hidden;
 }
+
+.strip {
+  font:
+    13px/19px Inter,
+    sans-serif;
+  color: light-dark(#5c3800, #f5be57);
+  background: light-dark(#fdf1da, #2e2410);
+
+  summary {
+    padding: 4px 16px;
+    font-weight: 600;
+    cursor: pointer;
+  }
+
+  div {
+    max-height: 60dvh;
+    padding: 0 16px;
+    overflow-y: auto;
+    overflow-wrap: anywhere;
+  }
+
+  button,
+  select {
+    margin: 0 4px 4px 0;
+    padding: 8px 12px;
+    border: 1px solid;
+    border-radius: 999px;
+    font: inherit;
+    color: inherit;
+    background: Canvas;
+    cursor: pointer;
+  }
+}
