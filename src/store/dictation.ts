@@ -23,7 +23,7 @@ import {
 import { hideToast, showToast } from './slices/toast';
 import { AUDIO_TASK } from './speech';
 import { clearOutcome } from './translation';
-import type { AppThunk } from './types';
+import type { AppThunk, RootState } from './types';
 
 /** Cancelling this drops what was heard; cancelling `AUDIO_TASK` only stops the listening. */
 const DICTATION_TASK = 'dictation';
@@ -37,6 +37,9 @@ const NO_MICROPHONE = {
   message: "Couldn't use the microphone",
   detail: 'It may be missing, or in use by another app. You can type instead.',
 };
+
+export const selectIsDictating = (state: RootState) =>
+  !!state.dictation.current;
 
 /** Listens until Stop, speech or the time limit, and keeps the store up to date meanwhile. */
 const listenInTime =
@@ -92,7 +95,7 @@ export const dictate =
     source: SourceCode,
   ): AppThunk<Promise<string | undefined>> =>
   async (dispatch, getState, { permissions, tasks }) => {
-    if (getState().dictation.current) {
+    if (selectIsDictating(getState())) {
       return;
     }
     const signal = tasks.begin(DICTATION_TASK);
@@ -140,7 +143,7 @@ export const dictate =
 export const stopListening =
   (): AppThunk =>
   (_, getState, { tasks }) => {
-    if (getState().dictation.current) {
+    if (selectIsDictating(getState())) {
       tasks.cancel(AUDIO_TASK);
     }
   };

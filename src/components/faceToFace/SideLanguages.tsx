@@ -1,5 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { memo } from 'react';
+import { selectIsDictating } from '../../store/dictation';
 import {
   chooseSideLanguage,
   selectSideLanguages,
@@ -11,7 +12,7 @@ import { IconButton, Inline } from '../ui';
 export default memo(function SideLanguages() {
   const dispatch = useAppDispatch();
   const { near, far } = useAppSelector(selectSideLanguages);
-  const isDictating = useAppSelector(state => !!state.dictation.current);
+  const isDictating = useAppSelector(selectIsDictating);
   return (
     <Inline>
       <LanguagePill

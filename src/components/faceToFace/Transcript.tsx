@@ -1,11 +1,12 @@
 import type { LanguageCode } from '@wayword/contract/languages';
+import Mic from 'lucide-react-native/icons/mic';
 import { memo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { invitationIn } from '../../speech/invitation';
 import { useAppSelector } from '../../store/hooks';
 import type { Turn } from '../../store/slices/faceToFace';
 import { space } from '../../theme';
-import { AppText } from '../ui';
+import { AppText, IconTile } from '../ui';
 import RetryTurn from './RetryTurn';
 import TurnView from './TurnView';
 
@@ -15,7 +16,7 @@ const hasWordsIn = (turn: Turn, lang: LanguageCode) =>
 
 interface Props {
   lang: LanguageCode;
-  /** What this person is saying now. */
+  /** What this person is saying, or nothing unless they are talking. */
   heard: string | undefined;
 }
 
@@ -23,6 +24,7 @@ interface Props {
 export default memo(function Transcript({ lang, heard }: Props) {
   const all = useAppSelector(state => state.faceToFace.turns);
   const turns = all.filter(turn => hasWordsIn(turn, lang));
+  const isEmpty = turns.length === 0 && !heard;
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const latest = useRef<View>(null);
@@ -44,34 +46,36 @@ export default memo(function Transcript({ lang, heard }: Props) {
         onLayout={follow}
         onContentSizeChange={follow}
         style={StyleSheet.absoluteFill}
-        contentContainerStyle={[
-          styles.content,
-          turns.length === 0 && !heard && styles.centred,
-        ]}
+        contentContainerStyle={[styles.content, isEmpty && styles.centred]}
       >
         <View ref={content} collapsable={false} style={styles.turns}>
           {turns.map(turn => {
             const isLatest = turn === turns.at(-1);
             return (
-              <View key={turn.id} ref={isLatest ? latest : undefined}>
+              <View
+                key={turn.id}
+                collapsable={false}
+                ref={isLatest ? latest : undefined}
+              >
                 <TurnView turn={turn} lang={lang} isLatest={isLatest} />
                 {turn.status === 'failed' && <RetryTurn turn={turn} />}
               </View>
             );
           })}
-          {heard ? (
+          {!!heard && (
             <AppText variant="lead" tone="accent">
               {heard}
             </AppText>
-          ) : (
-            turns.length === 0 &&
-            heard === undefined && (
-              <AppText variant="heading" tone="secondary" centred>
-                {invitationIn(lang)}
-              </AppText>
-            )
           )}
         </View>
+        {isEmpty &&
+          (heard === undefined ? (
+            <AppText variant="heading" tone="secondary" centred>
+              {invitationIn(lang)}
+            </AppText>
+          ) : (
+            <IconTile glyph={Mic} large />
+          ))}
       </ScrollView>
     </View>
   );
@@ -80,6 +84,6 @@ export default memo(function Transcript({ lang, heard }: Props) {
 const styles = StyleSheet.create({
   window: { flexGrow: 1, minHeight: 56 },
   content: { flexGrow: 1, justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center' },
-  turns: { gap: space.sm, paddingBottom: space.xs },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  turns: { gap: space.md, paddingBottom: space.xs },
 });

@@ -4,6 +4,8 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSpeech } from '../../hooks/useSpeech';
+import { selectIsDictating } from '../../store/dictation';
+import { useAppSelector } from '../../store/hooks';
 import type { Turn } from '../../store/slices/faceToFace';
 import { corner, space, TAP_TARGET, themedStyles } from '../../theme';
 import NoVoiceHint from '../common/NoVoiceHint';
@@ -11,6 +13,8 @@ import { AppText, Icon, Spinner, Tappable } from '../ui';
 
 /** Past this, the largest type would not fit half a screen. */
 const LONG_TURN = 60;
+/** The largest type would break such a word in two. */
+const LONG_WORD = /\p{Ll}{16}/u;
 
 interface Props {
   turn: Turn;
@@ -24,10 +28,13 @@ export default memo(function TurnView({ turn, lang, isLatest }: Props) {
   const { sourceText, translatedText, status } = turn;
   const styles = useStyles();
   const speech = useSpeech(translatedText, turn.targetLang);
+  const isDictating = useAppSelector(selectIsDictating);
   const isOwn = turn.sourceLang === lang;
   const text = isOwn ? sourceText : translatedText;
-  const canReplay = status === 'done' && speech.hasVoice;
-  const latestVariant = sourceText.length > LONG_TURN ? 'heading' : 'display';
+  const canReplay = status === 'done' && speech.hasVoice && !isDictating;
+  const isLong =
+    sourceText.length > LONG_TURN || LONG_WORD.test(translatedText);
+  const latestVariant = isLong ? 'heading' : 'display';
   const style = isOwn ? styles.said : styles.heard;
 
   const words = isOwn ? (

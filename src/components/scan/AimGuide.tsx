@@ -37,6 +37,7 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'flex-end',
     margin: space.xl,
     padding: space.sm,
+    overflow: 'hidden',
     pointerEvents: 'none',
   },
   corner: {

@@ -2,21 +2,23 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { chooseScanPair, selectScanPair } from '../../store/scanReview';
+import { corner, themedStyles } from '../../theme';
 import LanguagePill from '../common/LanguagePill';
 import { Icon, Inline } from '../ui';
 
 export default memo(function ScanPair() {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const pair = useAppSelector(selectScanPair);
   return (
-    <Inline>
+    <Inline style={styles.capsule}>
       <LanguagePill
         title="Translate from"
         selected={pair.source}
         canDetect
         onPick={source => dispatch(chooseScanPair({ source }))}
       />
-      <Icon glyph={ArrowRight} size={18} />
+      <Icon glyph={ArrowRight} tone="accent" size={18} />
       <LanguagePill
         title="Translate to"
         selected={pair.target}
@@ -26,3 +28,7 @@ export default memo(function ScanPair() {
     </Inline>
   );
 });
+
+const useStyles = themedStyles(colors => ({
+  capsule: { borderRadius: corner.pill, backgroundColor: colors.field },
+}));

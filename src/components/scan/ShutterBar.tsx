@@ -57,7 +57,7 @@ const useStyles = themedStyles(colors => ({
   bar: {
     justifyContent: 'space-around',
     padding: space.lg,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.ground,
   },
   ring: {
     width: SHUTTER,

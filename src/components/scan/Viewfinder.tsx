@@ -1,5 +1,5 @@
 import { memo, useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import type { Camera } from '../../services/capture';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -44,10 +44,14 @@ export default memo(function Viewfinder({ isInView }: Props) {
         </View>
         {step.name === 'aiming' && (
           <>
-            <View style={styles.top}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={styles.top}
+              contentContainerStyle={styles.topContent}
+            >
               <ScanPair />
               <ServerNotice engine="ocr" />
-            </View>
+            </ScrollView>
             <AimGuide />
             <ShutterBar camera={camera} />
           </>
@@ -60,10 +64,11 @@ export default memo(function Viewfinder({ isInView }: Props) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: dark.card },
-  top: {
+  // A long notice scrolls, and never pushes the shutter off the screen.
+  top: { flexGrow: 0 },
+  topContent: {
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    backgroundColor: dark.scrim,
   },
 });

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
@@ -26,7 +26,7 @@ export default memo(function DictationControls({ stopStyle }: Props) {
           onPress={() => dispatch(cancelDictation())}
         />
         <Button
-          glyph={Square}
+          glyph={CircleStop}
           label="Stop"
           disabled={dictation.phase !== 'listening'}
           onPress={() => dispatch(stopListening())}
