@@ -9,19 +9,38 @@ import {
 } from './files';
 import type { Window } from './window';
 
-/** The decoder after some tokens. */
-export interface Step {
-  /** A score for each token that could come next. */
-  logits: Float32Array;
-  next: Advance;
-}
-export type Advance = (tokens: number[]) => Promise<Step>;
+/** Where the tokens of one reading are in the decoder's past. */
+export type Trail = number[];
 
-/** Encodes a window, and gives the decoder before its first token. */
+export interface Branch {
+  trail: Trail;
+  tokens: number[];
+}
+
+/** Adds tokens to several readings in one step, and scores what could follow each. */
+export type Decoder = (
+  branches: Branch[],
+) => Promise<{ trail: Trail; logits: Float32Array }[]>;
+
+/** Encodes a window, and gives a decoder that listens to it. */
 export type Network = (
   window: Window,
   signal?: AbortSignal,
-) => Promise<Advance>;
+) => Promise<Decoder>;
+
+/**
+ * All readings share one past, and each token sees only its own trail. So
+ * nothing is copied when a reading forks, and the weights are read once a step.
+ */
+function maskOf(trails: Trail[], pastLength: number) {
+  const mask = new Float32Array(trails.length * pastLength).fill(-1e9);
+  trails.forEach((trail, row) => {
+    for (const slot of trail) {
+      mask[row * pastLength + slot] = 0;
+    }
+  });
+  return new Tensor(mask, [1, 1, trails.length, pastLength]);
+}
 
 export async function openNetwork(
   files: WhisperFiles,
@@ -42,7 +61,12 @@ export async function openNetwork(
   );
   const heads = readJson<WhisperConfig>(files.config).d_model / HEAD_WIDTH;
   const noPast = new Tensor(new Float32Array(), [1, heads, 0, HEAD_WIDTH]);
-  const pastNames = decoder.inputNames.filter(name => name.startsWith('past.'));
+  const pastAfter = (outputs: InferenceSession.ReturnType) =>
+    Object.fromEntries(
+      decoder.inputNames
+        .filter(name => name.startsWith('past.'))
+        .map(name => [name, outputs[`next.${name}`] ?? noPast]),
+    );
 
   return async (window, signal) => {
     const bias = new Tensor(window.bias);
@@ -52,25 +76,39 @@ export async function openNetwork(
       bias,
     };
     const audio = await cpu.turn(() => encoder.run(sound), signal);
+    let past = pastAfter({});
+    let pastLength = 0;
 
-    function after(count: number, last: InferenceSession.ReturnType): Advance {
-      return async tokens => {
-        const inputs = {
-          ...audio,
-          ...Object.fromEntries(
-            pastNames.map(name => [name, last[`next.${name}`] ?? noPast]),
-          ),
-          bias,
-          tokens: new Tensor('int32', tokens, [1, tokens.length]),
-          positions: new Tensor(Int32Array.from(tokens, (_, at) => count + at)),
-        };
-        const outputs = await cpu.turn(() => decoder.run(inputs), signal);
-        return {
-          logits: outputs.logits!.data as Float32Array,
-          next: after(count + tokens.length, outputs),
-        };
+    return async branches => {
+      const rows: Trail[] = [];
+      const lastRows = branches.map(({ trail, tokens }) => {
+        const slots = tokens.map(() => pastLength++);
+        rows.push(
+          ...slots.map((_, at) => trail.concat(slots.slice(0, at + 1))),
+        );
+        return rows.length - 1;
+      });
+      const inputs = {
+        ...audio,
+        ...past,
+        bias,
+        tokens: new Tensor(
+          'int32',
+          branches.flatMap(branch => branch.tokens),
+          [1, rows.length],
+        ),
+        positions: new Tensor(Int32Array.from(rows, row => row.length - 1)),
+        mask: maskOf(rows, pastLength),
       };
-    }
-    return after(0, {});
+      const outputs = await cpu.turn(() => decoder.run(inputs), signal);
+      past = pastAfter(outputs);
+
+      const logits = outputs.logits!.data as Float32Array;
+      const width = logits.length / rows.length;
+      return lastRows.map(row => ({
+        trail: rows[row]!,
+        logits: logits.subarray(row * width, (row + 1) * width),
+      }));
+    };
   };
 }

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { hostEngine } from '../isolate';
 import { writeGraphs } from './convert/writeGraphs';
 import type { WhisperFiles } from './files';
+import { createListener } from './listener';
 import { openNetwork } from './network';
 import { createTranscriber } from './transcriber';
 import { readVocabulary } from './vocabulary';
@@ -10,8 +11,12 @@ hostEngine(async (files: WhisperFiles, cpu) => {
   if (!existsSync(files.graphs)) {
     writeGraphs(files);
   }
-  return createTranscriber(
-    await openNetwork(files, cpu),
-    readVocabulary(files),
-  );
+  const vocabulary = readVocabulary(files);
+  const listen = createListener(await openNetwork(files, cpu), vocabulary);
+  if (await listen(new Float32Array())) {
+    throw new Error(
+      `The model hears words in silence. Delete ${files.graphs} to have it rebuilt.`,
+    );
+  }
+  return createTranscriber(listen, vocabulary);
 });

@@ -1,63 +1,46 @@
-import type { TranscribeReply } from '@wayword/contract/api';
 import { ApiError } from '@wayword/contract/errors';
-import { languageName, type LanguageCode } from '@wayword/contract/languages';
-import type { MediaOptions } from '../types';
+import { languageName } from '@wayword/contract/languages';
+import PQueue from 'p-queue';
+import type { Transcriber } from '../types';
 import { SAMPLE_RATE, toPieces } from './audio/pieces';
 import { resample } from './audio/resample';
 import { openWav } from './audio/wav';
-import type { Network } from './network';
+import type { Listener } from './listener';
 import type { Vocabulary } from './vocabulary';
-import { FILL, toWindow } from './window';
 
-const NO_SPEECH = 0.6;
-const MAX_TOKENS = 440;
+/** Reads a whole recording, in the language that is given or that its first words are in. */
+export function createTranscriber(
+  listen: Listener,
+  { languages, toText }: Vocabulary,
+): Transcriber['transcribe'] {
+  // Each piece under way holds up to 100 MB, so requests take turns by the piece.
+  const queue = new PQueue({ concurrency: 1 });
 
-export function createTranscriber(network: Network, vocabulary: Vocabulary) {
-  function tokenOf(lang: LanguageCode) {
-    const token = vocabulary.languages.get(lang === 'zh-Hant' ? 'zh' : lang);
-    if (token === undefined) {
+  return async (audio, { lang: hint, signal }) => {
+    let lang: typeof hint = hint === 'zh-Hant' ? 'zh' : hint;
+    if (lang && !languages.has(lang)) {
       throw new ApiError(
         'unsupported_language',
         `Speech in ${languageName(lang)} can't be transcribed.`,
       );
     }
-    return token;
-  }
 
-  return async (
-    audio: Uint8Array,
-    { lang, signal }: MediaOptions,
-  ): Promise<TranscribeReply> => {
     const wav = openWav(audio);
+    const pieces = toPieces(resample(wav.toMono(), wav.rate, SAMPLE_RATE));
     const tokens: number[] = [];
-    for (const piece of toPieces(
-      resample(wav.toMono(), wav.rate, SAMPLE_RATE),
-    )) {
-      const begin = await network(toWindow(piece, FILL.sparse), signal);
-      const { logits, next } = await begin([vocabulary.start]);
-      const odds = logits.reduce(
-        (sum, x) => sum + Math.exp(x - logits[vocabulary.noSpeech]!),
-        0,
-      );
-      if (1 / odds > NO_SPEECH) {
-        continue;
-      }
-      lang ??= [...vocabulary.languages].reduce((a, b) =>
-        logits[b[1]]! > logits[a[1]]! ? b : a,
-      )[0];
-      let step = await next([tokenOf(lang), ...vocabulary.task]);
-      for (let count = 0; count < MAX_TOKENS; count++) {
-        const scores = step.logits;
-        const token = vocabulary.writable.reduce((a, b) =>
-          scores[b]! > scores[a]! ? b : a,
-        );
-        if (token === vocabulary.end) {
-          break;
-        }
-        tokens.push(token);
-        step = await step.next([token]);
+    while (pieces.length > 0) {
+      const piece = pieces.shift()!;
+      const reading = await queue.add(() => listen(piece, lang, signal));
+      if (reading?.outcome === 'overflowed') {
+        // Scripts such as Georgian take three tokens a letter.
+        pieces.unshift(...toPieces(piece, (piece.length / SAMPLE_RATE) * 0.7));
+      } else if (reading) {
+        tokens.push(...reading.tokens);
+        lang = reading.lang;
       }
     }
-    return { text: vocabulary.toText(tokens).trim(), detectedLang: lang };
+    return tokens.length > 0
+      ? { text: toText(tokens), detectedLang: lang }
+      : { text: '' };
   };
 }

@@ -16,7 +16,6 @@ export type Vocabulary = ReturnType<typeof readVocabulary>;
 export function readVocabulary(files: WhisperFiles) {
   const config = readJson<GenerationConfig>(files.generation);
   const tokenizer = new Tokenizer(readJson(files.tokenizer), {});
-  const suppressed = new Set(config.suppress_tokens);
   const languages = new Map<LanguageCode, number>();
   for (const [marker, token] of Object.entries(config.lang_to_id)) {
     const code = codeOfLocale(marker.replace(/[<|>]/g, ''));
@@ -32,13 +31,13 @@ export function readVocabulary(files: WhisperFiles) {
     task: [config.task_to_id.transcribe, config.no_timestamps_token_id],
     /** The languages that both Whisper and the app know. */
     languages,
-    /** What a transcript may hold: its end, and all text but the symbols of captions. */
-    writable: [...Array(config.eos_token_id + 1).keys()].filter(
-      token => !suppressed.has(token),
-    ),
+    /** The symbols of captions, such as brackets and musical notes. */
+    suppressed: config.suppress_tokens,
+    /** A token may be part of a character, and a part on its own is dropped. */
     toText: (tokens: number[]) =>
-      tokens.length > 0
-        ? tokenizer.decode(tokens, { clean_up_tokenization_spaces: false })
-        : '',
+      tokenizer
+        .decode(tokens, { clean_up_tokenization_spaces: false })
+        .replaceAll('\uFFFD', '')
+        .trim(),
   };
 }

@@ -1,11 +1,8 @@
 /** The encoder has a position for each 20 ms of a 30 s window. */
-const POSITIONS = 1500;
+export const POSITIONS = 1500;
 const SAMPLES_A_POSITION = 320;
 /** Half a second of true silence follows the sound. */
 const PAUSE_POSITIONS = 25;
-
-/** How many positions stand for the rest of the window. */
-export const FILL = { sparse: 50, full: POSITIONS };
 
 export interface Window {
   samples: Float32Array;
@@ -17,7 +14,7 @@ export interface Window {
 /**
  * Whisper was trained on sound padded with silence to 30 s, and loops when the
  * padding is simply left off. Neighbouring silent positions are nearly alike,
- * so a few stand for them all, each weighing as much as those it replaces.
+ * so `fill` of them stand for all, each weighing as much as those it replaces.
  */
 export function toWindow(sound: Float32Array, fill: number): Window {
   const heard = Math.ceil(sound.length / SAMPLES_A_POSITION) + PAUSE_POSITIONS;

@@ -4,13 +4,11 @@ const FRAMES_A_SECOND = 50;
 const FRAME = SAMPLE_RATE / FRAMES_A_SECOND;
 const frames = (seconds: number) => Math.round(seconds * FRAMES_A_SECOND);
 
-const LONGEST_PIECE = frames(26);
-const SHORTEST_CUT = frames(10);
+/** Whisper takes 30, but is slower by the word then, and may skip a sentence. */
+const PIECE_SECONDS = 16;
 const PAUSE = frames(0.4);
 /** Kept around each sound, for the soft starts and ends of words. */
 const MARGIN = frames(0.4);
-/** A frame this far (40 dB) under the loud ones is silent. */
-const SILENT_SHARE = 0.01;
 /** Under one step of 16-bit sound. */
 const INAUDIBLE = 2 ** -15;
 /** The level that the loud frames are brought to. */
@@ -31,28 +29,33 @@ function toFrames(recording: Float32Array): Frame[] {
   });
 }
 
-/** The level that holds for a fifth of a second in all, which a click does not. */
-function loudLevel(all: Frame[]) {
+function levelsOf(all: Frame[]) {
   const levels = all.map(frame => frame.level).sort((a, b) => b - a);
-  return levels[frames(0.2)] ?? 0;
+  // What holds for a tenth of a second in all, which a click does not.
+  const loud = levels[frames(0.1)] ?? 0;
+  const background = levels[Math.floor(levels.length * 0.9)] ?? 0;
+  // Silence is near the background, and 20 to 50 dB under the speech.
+  const silent = Math.min(loud / 10, Math.max(loud / 300, background * 2.5));
+  return { loud, silent };
 }
 
 const around = (all: Frame[], index: number, reach: number) =>
   all.slice(Math.max(0, index - reach), index + reach + 1);
 
-function cutAtPauses(all: Frame[]): Frame[][] {
-  if (all.length <= LONGEST_PIECE) {
+function cutAtPauses(all: Frame[], longest: number): Frame[][] {
+  if (all.length <= longest) {
     return [all];
   }
-  const last = Math.min(LONGEST_PIECE, all.length - SHORTEST_CUT);
-  const noise = Array.from({ length: last - SHORTEST_CUT }, (_, offset) =>
-    around(all, SHORTEST_CUT + offset, PAUSE / 2).reduce(
+  const shortest = Math.ceil(longest / 3);
+  const last = Math.min(longest, all.length - shortest);
+  const noise = Array.from({ length: last - shortest }, (_, offset) =>
+    around(all, shortest + offset, PAUSE / 2).reduce(
       (sum, frame) => sum + frame.level,
       0,
     ),
   );
-  const cut = SHORTEST_CUT + noise.lastIndexOf(Math.min(...noise));
-  return [all.slice(0, cut), ...cutAtPauses(all.slice(cut))];
+  const cut = shortest + noise.lastIndexOf(Math.min(...noise));
+  return [all.slice(0, cut), ...cutAtPauses(all.slice(cut), longest)];
 }
 
 function join(piece: Frame[], gain: number) {
@@ -61,15 +64,17 @@ function join(piece: Frame[], gain: number) {
   return joined.map(sample => sample * gain);
 }
 
-/** A recording as Whisper takes it: no long silences, an ordinary loudness, and under 30 s a piece. */
-export function toPieces(recording: Float32Array): Float32Array[] {
+/** A recording as Whisper takes it best: in short pieces of ordinary loudness, with no long silences. */
+export function toPieces(recording: Float32Array, seconds = PIECE_SECONDS) {
   const all = toFrames(recording);
-  const loud = loudLevel(all);
+  const { loud, silent } = levelsOf(all);
   if (loud < INAUDIBLE) {
     return [];
   }
   const sounding = all.filter((_, index) =>
-    around(all, index, MARGIN).some(frame => frame.level > loud * SILENT_SHARE),
+    around(all, index, MARGIN).some(frame => frame.level > silent),
   );
-  return cutAtPauses(sounding).map(piece => join(piece, SPEECH_LEVEL / loud));
+  return cutAtPauses(sounding, frames(seconds)).map(piece =>
+    join(piece, SPEECH_LEVEL / loud),
+  );
 }

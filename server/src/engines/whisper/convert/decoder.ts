@@ -4,9 +4,9 @@ import { layersOf } from './layers';
 import type { WeightReader } from './safetensors';
 
 /**
- * From new `tokens` and their `positions`, the encoder's `audio.*` and `bias`,
- * and the keys and values of earlier tokens (`past.*`), to the `logits` of the
- * token that follows and the longer past (`next.past.*`).
+ * From new `tokens`, their `positions`, a `mask` of what each may attend to, the
+ * encoder's `audio.*` and `bias`, and the keys and values of earlier tokens
+ * (`past.*`), to the `logits` after each token and the longer past (`next.past.*`).
  */
 export function writeDecoder(
   graph: Graph,
@@ -18,6 +18,7 @@ export function writeDecoder(
   const pair = (name: string) =>
     [0, 1].map(part => graph.input(`${name}.${part}`));
   const tokens = graph.input('tokens', 'INT32');
+  const mask = graph.input('mask');
   const queries = graph.op('Reshape', [tokens, graph.integers(1, 1, -1, 1)]);
   const bias = graph.op('Expand', [
     graph.input('bias'),
@@ -42,10 +43,10 @@ export function writeDecoder(
           ...layers.keyAndValue(normed, name),
           '',
           '',
-          '',
+          mask,
           ...pair(`past.${index}`),
         ],
-        { ...heads, unidirectional: 1 },
+        heads,
       );
       past.forEach((value, part) =>
         graph.output(`next.past.${index}.${part}`, value),
@@ -62,7 +63,6 @@ export function writeDecoder(
     x = layers.feedForwardBlock(x, layer);
   }
 
-  x = graph.op('Gather', [x, graph.integers(-1)], { axis: 1 });
   x = layers.norm(x, 'model.decoder.layer_norm');
   graph.output(
     'logits',

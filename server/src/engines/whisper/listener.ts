@@ -1,0 +1,75 @@
+import type { LanguageCode } from '@wayword/contract/languages';
+import { SAMPLE_RATE } from './audio/pieces';
+import { logProbabilities } from './logits';
+import type { Network } from './network';
+import { search, type Reading } from './search';
+import type { Vocabulary } from './vocabulary';
+import { POSITIONS, toWindow } from './window';
+
+const QUICK = { fill: 50, width: 3, margin: 2 };
+const CAREFUL = { fill: POSITIONS, width: 5, margin: 4 };
+
+/** How likely Whisper must find it that nobody speaks, for a piece to be dropped. */
+const NO_SPEECH = {
+  always: 0.7,
+  withUnsureText: 0.5,
+  /** The language that it takes noise for. */
+  inNynorsk: 0.3,
+};
+const UNSURE_CONFIDENCE = -1;
+/** Nobody says one thing over and over faster than this. */
+const REPEATED_TOKENS_A_SECOND = 8;
+
+export type Listener = (
+  piece: Float32Array,
+  hint?: LanguageCode,
+  signal?: AbortSignal,
+) => Promise<(Reading & { lang: LanguageCode }) | undefined>;
+
+/** Reads one piece of sound, or gives nothing when nobody speaks in it. */
+export function createListener(
+  network: Network,
+  vocabulary: Vocabulary,
+): Listener {
+  const listenWith =
+    ({ fill, ...beam }: typeof QUICK): Listener =>
+    async (piece, hint, signal) => {
+      const decoder = await network(toWindow(piece, fill), signal);
+      const [first] = await decoder([
+        { trail: [], tokens: [vocabulary.start] },
+      ]);
+      const scoreOf = logProbabilities(first!.logits);
+      const [heard] = [...vocabulary.languages].reduce((a, b) =>
+        scoreOf(b[1]) > scoreOf(a[1]) ? b : a,
+      );
+      const noSpeech = Math.exp(scoreOf(vocabulary.noSpeech));
+      if (noSpeech > NO_SPEECH[heard === 'nn' ? 'inNynorsk' : 'always']) {
+        return undefined;
+      }
+
+      const lang = hint ?? heard;
+      const tokens = [vocabulary.languages.get(lang)!, ...vocabulary.task];
+      const seconds = piece.length / SAMPLE_RATE;
+      const reading = await search(
+        decoder,
+        { trail: first!.trail, tokens },
+        vocabulary,
+        {
+          ...beam,
+          maxRepeated: (seconds + 1) * REPEATED_TOKENS_A_SECOND,
+        },
+      );
+      const unsure =
+        reading.outcome === 'looped' || reading.confidence < UNSURE_CONFIDENCE;
+      return unsure && noSpeech > NO_SPEECH.withUnsureText
+        ? undefined
+        : { ...reading, lang };
+    };
+
+  return async (...request) => {
+    const reading = await listenWith(QUICK)(...request);
+    return reading?.outcome === 'looped'
+      ? listenWith(CAREFUL)(...request)
+      : reading;
+  };
+}

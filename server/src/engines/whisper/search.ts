@@ -1,0 +1,111 @@
+import { likeliest, logProbabilities } from './logits';
+import { repeatedTail } from './loops';
+import type { Branch, Decoder, Trail } from './network';
+import type { Vocabulary } from './vocabulary';
+
+/** The decoder has 448 positions, and the prompt takes four. */
+const MAX_TOKENS = 444;
+/** Readings that end in this many of the same tokens will go on alike. */
+const REJOINED_TOKENS = 3;
+
+interface SearchLimits {
+  /** The most readings to follow at once. */
+  width: number;
+  /** A reading this far behind the best, in log probability, is dropped. */
+  margin: number;
+  /** A reading that repeats itself for more tokens than this has looped. */
+  maxRepeated: number;
+}
+
+export interface Reading {
+  /** Of a loop, only the first round. */
+  tokens: number[];
+  /** The mean log probability of a token. */
+  confidence: number;
+  outcome: 'ended' | 'looped' | 'overflowed';
+}
+
+interface Candidate {
+  tokens: number[];
+  score: number;
+  trail: Trail;
+}
+
+const confidenceOf = ({ score, tokens }: Candidate) => score / tokens.length;
+const endingOf = ({ tokens }: Candidate) =>
+  tokens.slice(-REJOINED_TOKENS).join();
+
+/** Keeps only real rivals of the best, so clear speech costs no more than a greedy search. */
+function prune(candidates: Candidate[], { width, margin }: SearchLimits) {
+  const ranked = candidates.toSorted((a, b) => b.score - a.score);
+  const endings = ranked.map(endingOf);
+  return ranked
+    .filter((one, rank) => endings.indexOf(endingOf(one)) === rank)
+    .filter(one => one.score > ranked[0]!.score - margin)
+    .slice(0, width);
+}
+
+/** Beam search for the text that follows `prompt`. */
+export async function search(
+  decoder: Decoder,
+  prompt: Branch,
+  { end, suppressed }: Pick<Vocabulary, 'end' | 'suppressed'>,
+  limits: SearchLimits,
+): Promise<Reading> {
+  function extend(
+    { tokens, score }: Candidate,
+    trail: Trail,
+    logits: Float32Array,
+  ) {
+    for (const token of suppressed) {
+      logits[token] = -Infinity;
+    }
+    // The tokens after the end are languages, tasks and times.
+    const text = logits.subarray(0, end + 1);
+    const scoreOf = logProbabilities(text);
+    return likeliest(text, limits.width).map(token => ({
+      tokens: [...tokens, token],
+      score: score + scoreOf(token),
+      trail,
+    }));
+  }
+
+  const ended: Candidate[] = [];
+  let live: Candidate[] = [{ tokens: [], score: 0, trail: prompt.trail }];
+  let steps = await decoder([prompt]);
+  for (;;) {
+    const candidates = prune(
+      steps.flatMap(({ trail, logits }, at) =>
+        extend(live[at]!, trail, logits),
+      ),
+      limits,
+    );
+    ended.push(...candidates.filter(one => one.tokens.at(-1) === end));
+    live = candidates.filter(one => one.tokens.at(-1) !== end);
+
+    const [leader] = live;
+    const repeated = repeatedTail(leader?.tokens ?? []);
+    const looped = repeated > limits.maxRepeated;
+    const stuck = looped || leader?.tokens.length === MAX_TOKENS;
+    if (!leader || ended.some(one => stuck || one.score > leader.score)) {
+      const best = ended.reduce((a, b) =>
+        confidenceOf(b) > confidenceOf(a) ? b : a,
+      );
+      return {
+        tokens: best.tokens.slice(0, -1),
+        confidence: confidenceOf(best),
+        outcome: 'ended',
+      };
+    }
+    if (stuck) {
+      return {
+        tokens: looped ? leader.tokens.slice(0, -repeated) : leader.tokens,
+        confidence: confidenceOf(leader),
+        outcome: looped ? 'looped' : 'overflowed',
+      };
+    }
+    steps = await decoder(
+      live.map(({ trail, tokens }) => ({ trail, tokens: tokens.slice(-1) })),
+    );
+  }
+}
