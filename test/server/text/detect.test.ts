@@ -37,7 +37,7 @@ it.each([
   ['非常口', 'ja'],
   ['非常口', 'zh'],
   ['pan', 'es'],
-  ['Gift', 'en'],
+  ['hotel', 'cs'],
   ['Er du med?', 'no'],
   ['12:30', 'fr'],
 ])('gives the doubtful %s to a likely %s', (text, lang) => {

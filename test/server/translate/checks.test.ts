@@ -87,7 +87,7 @@ it.each([
   ['number', 'en>es', 'It costs 5 million.', 'Cuesta 5.'],
   ['number', 'en>zh', 'It costs 10,000 yuan.', '这个要10万元。'],
   ['number', 'en>es', 'The room is cheap.', 'La habitación cuesta 40.'],
-  ['number', 'en>es', 'It costs $20.', 'Cuesta 20 €.'],
+  ['number', 'en>es', 'It costs $20.', 'Cuesta 20 euros.'],
   [
     'dropped',
     'en>es',
@@ -115,6 +115,7 @@ it.each([
 
 it.each([
   ['en>de', 'Taxi', 'Taxi'],
+  ['en>es', 'Two coffees.', 'Un café.'],
   ['en>zh', 'Wi-Fi', 'Wi-Fi'],
   ['it>en', 'Pizza Quattro Stagioni', 'Pizza Quattro Stagioni'],
   ['en>id', 'children', 'anak-anak'],

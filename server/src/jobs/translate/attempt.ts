@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { languageOf } from '@wayword/contract/languages';
 import type { Script } from '@wayword/contract/languages';
 import type {
@@ -37,7 +38,7 @@ export interface Attempt {
 export type Ask = (task: TranslationTask, way: Way) => Promise<Attempt>;
 
 const AMOUNT = new RegExp(
-  `[+−]?\\p{Sc}?(?:${NUMERAL.source})(?: ?[\\p{Sc}%])?`,
+  `[+−]?[A-Z]*\\p{Sc}?(?:${NUMERAL.source})(?: ?[\\p{Sc}%])?`,
   'gu',
 );
 
@@ -81,9 +82,13 @@ function tokenBudget({ text, target }: TranslationTask) {
   return Math.min(MOST_TOKENS, (sizeOf(text) + 16) * perLetter);
 }
 
-export const askerOn =
-  ({ generator, prompter }: Translator, signal: AbortSignal): Ask =>
-  async (task, { steps, sampling }) => {
+export function askerOn(
+  { generator, prompter }: Translator,
+  signal: AbortSignal,
+): Ask {
+  // Every question in a batch listens to it.
+  setMaxListeners(0, signal);
+  return async (task, { steps, sampling }) => {
     const { target } = task;
     const wording = reword(task, steps);
     const generated = await generator.generate({
@@ -104,3 +109,4 @@ export const askerOn =
         : checkTranslation(task, text),
     };
   };
+}

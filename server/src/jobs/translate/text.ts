@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import { isWrittenIn } from '@wayword/contract/scripts';
 import type { CallContext } from '@wayword/contract/stream';
 import type { TranslationTask, Translator } from '../../engines/types';
@@ -11,8 +10,9 @@ import { withoutModel } from './shared';
 import { splitIntoUnits } from './units';
 import { isSentence } from './wording';
 
-/** At most this share of a list's rows may stay as they are. */
-const STUBBORN_ROWS = 1 / 2;
+/** Under half of a list's rows may stay as they are. */
+const rowsToSpare = (text: string) =>
+  Math.floor((text.trim().match(/\n\s*/g)?.length ?? 0) / 2);
 
 async function translateUnit(
   ask: Ask,
@@ -22,7 +22,7 @@ async function translateUnit(
   // Signs and menus often have lines in a second script.
   const source = isWrittenIn(text, task.source)
     ? task.source
-    : detectLanguage(text, [target]);
+    : detectLanguage(text, [target, 'en']);
   const ready = withoutModel({ text, source, target });
   return ready === undefined
     ? translateSentence(ask, { text, source, target })
@@ -39,16 +39,13 @@ export async function translateText(
   { signal, onUpdate }: CallContext,
 ): Promise<string> {
   const ended = new AbortController();
-  const stopped = AbortSignal.any([signal, ended.signal]);
-  // Every sentence listens to it.
-  setMaxListeners(0, stopped);
-  const ask = askerOn(engine, stopped);
+  const ask = askerOn(engine, AbortSignal.any([signal, ended.signal]));
   const attemptAt = memoize((text: string) =>
     translateUnit(ask, { ...task, text }),
   );
   const units = splitIntoUnits(task.text, task.source, task.target);
   const all = Promise.allSettled(units.map(({ text }) => attemptAt(text)));
-  let spareRows = Math.floor(units.length * STUBBORN_ROWS);
+  let spareRows = rowsToSpare(task.text);
   let translation = '';
   try {
     for (const { before, text, after } of units) {

@@ -26,6 +26,9 @@ const valuesOf = (quantities: Quantity[]) =>
     ]),
   );
 
+/** "One" comes and goes with the article. */
+const isOne = (quantity: Quantity) => valuesOf([quantity]).join() === '1';
+
 /** The quantities that `values` can't account for. Each value serves once. */
 function unmatched(quantities: Quantity[], values: number[]) {
   const left = [...values];
@@ -69,7 +72,7 @@ function conversions(text: string, others: Quantity[]) {
 
 /** "Half past two" is "halb drei" in German, and "quinze jours" are two weeks. */
 const IDIOM =
-  /\b(?:h[aá]l[bfv]|viertel|puoli|pool|wpół|půl|pol\b|fél|pus|setengah|quin[zcd])|пол|пів|четверть/i;
+  /\b(?:h[aá]l[bfv]|viertel|puoli|pool|wpół|půl|pol\b|fél|pus|setengah|quin[zcd])|пол(?:овин|[а-яё]+го)|пів|четверть/i;
 
 /** Every number must be on both sides, in any form: 10,000 may be 1万, and 7 pm 19:00. */
 export const checkNumbers: Check = (source, result) => {
@@ -100,41 +103,40 @@ export const checkNumbers: Check = (source, result) => {
       ...impliedNumbers(text, lang),
       ...converted,
     ]);
-  // "One" comes and goes with the article.
-  const isOne = (quantity: Quantity) => valuesOf([quantity]).join() === '1';
-  const lost = missing(before, after, result).filter(
-    each => each.inDigits || !isOne(each),
-  );
-  const gained = missing(after, before, source).filter(each => !isOne(each));
-  const newDigits = gained.filter(
-    ({ inDigits, isTime }) => inDigits && !isTime,
-  );
+  const lost = missing(before, after, result);
+  const gained = missing(after, before, source);
+  const newDigits = gained.filter(each => each.inDigits && !isOne(each));
+  const newAmounts = valuesOf(newDigits.filter(({ isTime }) => !isTime));
   const isSwapped =
     lost.length > 0 &&
     gained.length > 0 &&
-    !sides.some(({ text }) => IDIOM.test(text));
-  // Without spaces, a number word can't be told from part of another word.
-  const areWordsPlain = sides.every(({ lang }) => writesSpaces(lang));
+    !sides.some(({ text }) => IDIOM.test(text)) &&
+    // Without spaces, a number word can't be told from part of another word.
+    (newAmounts.length > 0 || sides.every(({ lang }) => writesSpaces(lang)));
   if (
     lost.some(({ inDigits }) => inDigits) ||
     flipsHour(before, after) ||
-    (isSwapped && (newDigits.length > 0 || areWordsPlain)) ||
-    (knowsWords && valuesOf(newDigits).some(value => value > SMALL))
+    (isSwapped && !lost.every(isOne) && !gained.every(isOne)) ||
+    (knowsWords && newAmounts.some(value => value > SMALL))
   ) {
     return wrong('number');
   }
+  // A long sentence always has an article to spare.
   return (
-    (isSwapped || gained.some(({ inDigits }) => inDigits)) && doubt('number')
+    ((isSwapped && source.words.length < 10) || newDigits.length > 0) &&
+    doubt('number')
   );
 };
 
 const CURRENCY = /\p{Sc}/gu;
+const EURO = /\beuros?\b|евро(?![а-я])|[欧歐]元|ユーロ|유로/gi;
+const DOLLAR = /\bd[oó]ll?ar|доллар|美元|ドル|달러/gi;
 const SIGN = /(?<![\p{L}\p{N}])[+−-](?=\p{Nd})/gu;
 
 /** Either may be put in words, but one currency must not turn into another. */
 export const checkSigns: Check = (source, result) => {
   const [before = '', after = ''] = [source, result].map(({ text }) =>
-    text.normalize('NFKC'),
+    text.normalize('NFKC').replace(EURO, '€').replace(DOLLAR, '$'),
   );
   const lacks = (pattern: RegExp, from: string, other: string) =>
     from.match(pattern)?.some(mark => !other.includes(mark));
