@@ -49,5 +49,6 @@ export const DEFAULT_TUTOR: DefaultModel = {
     chatFormat: wrapperFormat(new Gemma4ChatWrapper({ reasoning: false })),
     // These open a thought and a tool call.
     banned: ['<|channel>', '<|tool_call>'],
+    readsOnDemand: true,
   },
 };

@@ -29,8 +29,8 @@ export const wrapperFormat =
       .contextText.tokenize(tokenizer);
 
 /** The template in the model's file, with thinking aloud switched off where it can be. */
-export const ownFormat = (model: LlamaModel) =>
-  wrapperFormat(
+export function ownFormat(model: LlamaModel): ChatFormat {
+  const format = wrapperFormat(
     resolveChatWrapper(model, {
       customWrapperSettings: {
         gemma4: { reasoning: false },
@@ -39,6 +39,12 @@ export const ownFormat = (model: LlamaModel) =>
       },
     }),
   );
+  return (turns, tokenizer) => {
+    const tokens = format(turns, tokenizer);
+    // The library doubles the opening token of a model that also opens its turns with it.
+    return tokens[0] === tokens[1] ? tokens.slice(1) : tokens;
+  };
+}
 
 /** For a model that takes one request between fixed tokens, and holds no conversation. */
 export const singleTurnFormat =

@@ -59,12 +59,16 @@ export const localModel = (
   async prepare(models) {
     const file = await locate(models);
     return async (workload, cpu) => {
-      const model = await loadModel(file);
+      let model: LlamaModel | undefined;
       try {
+        model = await loadModel(file, traits);
         return await createGenerator(model, traits, workload, cpu);
-      } catch (error) {
-        await model.dispose();
-        throw error;
+      } catch (cause) {
+        await model?.dispose();
+        throw new Error(
+          `It could not be loaded (${(cause as Error).message}). Check that it is a whole GGUF file, and that there is memory for it.`,
+          { cause },
+        );
       }
     };
   },

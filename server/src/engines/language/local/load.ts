@@ -14,13 +14,18 @@ export interface Traits {
   endToken?: number;
   /** Markers that it must never write. */
   banned?: string[];
+  /** Much of its file is a look-up table, which is best left on disk. */
+  readsOnDemand?: boolean;
   /** How it keeps what it has read. Only F16 suits every model. */
   cacheType?: LlamaContextOptions['experimentalKvCacheKeyType'];
 }
 
 let library: Promise<Llama> | undefined;
 
-export async function loadModel(file: string) {
+export async function loadModel(
+  file: string,
+  { readsOnDemand = false }: Traits = {},
+) {
   library ??= getLlama({
     build: 'never',
     skipDownload: true,
@@ -30,10 +35,9 @@ export async function loadModel(file: string) {
   });
   return (await library).loadModel({
     modelPath: file,
-    // Weights are repacked for the CPU, and a mapped file would stay in memory beside them.
-    useMmap: false,
-    // Over half of Gemma 4 is a look-up table, of which a chat needs a few rows.
-    lazyMode: true,
+    // Weights are repacked for the CPU, and those of a mapped file stay in memory twice.
+    useMmap: readsOnDemand,
+    lazyMode: readsOnDemand,
   });
 }
 
