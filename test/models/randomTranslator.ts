@@ -90,7 +90,7 @@ function layer(shape: Shape, index: number) {
 }
 
 /** SmolLM2's tokens, filled up to Hy-MT's count, with its markers and its wrong end token. */
-async function vocabulary(models: ModelStore) {
+async function vocabularyLikeHyMt(models: ModelStore) {
   const { tokens: real, merges } = await smolLmVocabulary(models);
   const tokens = Array.from(
     { length: TOKEN_COUNT },
@@ -116,17 +116,31 @@ async function vocabulary(models: ModelStore) {
   };
 }
 
+/** A row of zeros never wins, so the model writes only plain words, and never stops by itself. */
+function embeddings(width: number, tokens: string[]) {
+  const tensor = matrix('token_embd', Q6_K, width, tokens.length);
+  const rowBytes = tensor.data.length / tokens.length;
+  tokens.forEach((token, row) => {
+    if (!/^Ġ?\w+$/.test(token)) {
+      tensor.data.fill(0, row * rowBytes, (row + 1) * rowBytes);
+    }
+  });
+  return tensor;
+}
+
 /** Random weights in the default translator's architecture: its cost, with none of its sense. */
 export const randomTranslatorFile = (models: ModelStore, shape: Shape) =>
   derivedFile(
     models.folder,
     `random-translator-${shape.layers}x${shape.width}.gguf`,
-    async () =>
-      ggufPieces(shape, await vocabulary(models), [
-        matrix('token_embd', Q6_K, shape.width, TOKEN_COUNT),
+    async () => {
+      const vocabulary = await vocabularyLikeHyMt(models);
+      return ggufPieces(shape, vocabulary, [
+        embeddings(shape.width, vocabulary.tokens),
         norm('output_norm', shape.width),
         ...Array.from({ length: shape.layers }, (_, index) =>
           layer(shape, index),
         ).flat(),
-      ]),
+      ]);
+    },
   );
