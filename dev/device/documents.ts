@@ -1,12 +1,5 @@
 import type { Documents } from '../../src/services/documents';
-
-const chooseFile = () =>
-  new Promise<File | undefined>(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
-    input.click();
-  });
+import { chooseFile } from './chooseFile';
 
 export const documents: Documents = {
   async pick(maxBytes) {

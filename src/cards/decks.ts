@@ -10,6 +10,15 @@ export interface Deck extends LanguagePair {
 export const deckIdOf = ({ sourceLang, targetLang }: LanguagePair) =>
   `${sourceLang}>${targetLang}`;
 
+export const swapped = (pair: LanguagePair): LanguagePair => ({
+  sourceLang: pair.targetLang,
+  targetLang: pair.sourceLang,
+});
+
+/** One deck's cards, or with no deck named, all of them. */
+export const inDeck = (cards: Card[], deckId: string | undefined) =>
+  deckId ? cards.filter(card => deckIdOf(card) === deckId) : cards;
+
 /** The largest deck comes first. */
 export function decksOf(cards: readonly Card[]) {
   const decks = new Map<string, Deck>();
