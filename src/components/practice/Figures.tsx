@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: space.xs,
+    rowGap: space.md,
   },
-  figure: { flexGrow: 1, minWidth: '28%', alignItems: 'center' },
+  figure: { flexGrow: 1, minWidth: '33%', alignItems: 'center' },
 });
