@@ -19,18 +19,20 @@ export interface Sides {
   foreign: Side;
 }
 
+export const frontOf = (card: CardContent): Side => ({
+  text: card.front,
+  lang: card.sourceLang,
+  reading: card.frontReading,
+  sentence: card.sentence,
+});
+
 /** Cards run either way, so it is the foreign side that is typed or heard, front or back. */
 export function sidesOf(
   card: CardContent,
   mode: StudyMode,
   { nativeLang, learningLang }: Pick<Settings, 'nativeLang' | 'learningLang'>,
 ): Sides {
-  const front = {
-    text: card.front,
-    lang: card.sourceLang,
-    reading: card.frontReading,
-    sentence: card.sentence,
-  };
+  const front = frontOf(card);
   const back = {
     text: card.back,
     lang: card.targetLang,

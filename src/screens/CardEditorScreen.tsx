@@ -35,7 +35,9 @@ export default function CardEditorScreen({ card, onBack }: Props) {
     <Page
       title={card.id ? 'Edit card' : 'Add card'}
       onBack={onBack}
-      footer={<Button label="Save" onPress={save} />}
+      footer={
+        <Button label="Save" busy={formState.isSubmitting} onPress={save} />
+      }
     >
       <SideLanguages
         sourceLang={sourceLang}

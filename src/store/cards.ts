@@ -1,5 +1,5 @@
 import { frontKey, updateOf } from '../cards/content';
-import { deckIdOf } from '../cards/decks';
+import { deckIdOf, inDeck } from '../cards/decks';
 import { firstSchedule } from '../cards/schedule';
 import type { Card, CardContent } from '../types/card';
 import { loadRecords, newRecord, saveWithUndo, selectTable } from './records';
@@ -8,21 +8,16 @@ import type { AppThunk, RootState } from './types';
 export const selectCard = (state: RootState, id: string) =>
   selectTable(state, 'cards').get(id);
 
-/** One deck's cards as they are now, or every card. */
-export const cardsIn =
-  (deckId?: string): AppThunk<Card[]> =>
-  (_, getState) =>
-    [...selectTable(getState(), 'cards').values()].filter(
-      card => !deckId || deckIdOf(card) === deckId,
-    );
+export const selectDeck = (state: RootState, deckId: string | undefined) =>
+  inDeck([...selectTable(state, 'cards').values()], deckId);
 
 /** The card, other than `ownId`, that already has this front. */
 export const findDuplicate =
   (content: CardContent, ownId?: string): AppThunk<Promise<Card | undefined>> =>
-  async dispatch => {
+  async (dispatch, getState) => {
     await dispatch(loadRecords('cards'));
     const key = frontKey(content);
-    return dispatch(cardsIn(deckIdOf(content))).find(
+    return selectDeck(getState(), deckIdOf(content)).find(
       card => card.id !== ownId && frontKey(card) === key,
     );
   };

@@ -2,7 +2,8 @@ import { languageOf, type LanguageCode } from '@wayword/contract/languages';
 import { memo, useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { MAX_SIDE, type CardForm } from '../../cards/content';
-import { AppText, BoundField, Panel } from '../ui';
+import Counter from '../common/Counter';
+import { BoundField, Panel } from '../ui';
 
 interface Props {
   control: Control<CardForm>;
@@ -29,18 +30,13 @@ export default memo(function SideFields({
       <BoundField
         control={control}
         name={side}
-        label={label}
+        label={`${label} side`}
         placeholder={`Word or phrase in ${name}`}
         autoCapitalize="none"
         autoFocus={autoFocus}
         multiline
       />
-      {length > MAX_SIDE * 0.75 && (
-        <AppText
-          variant="small"
-          tone={length > MAX_SIDE ? 'danger' : 'secondary'}
-        >{`${length} / ${MAX_SIDE}`}</AppText>
-      )}
+      {length > MAX_SIDE * 0.75 && <Counter length={length} max={MAX_SIDE} />}
       {(cameWithReading || !!reading || scripts[0] !== 'Latin') && (
         <BoundField
           control={control}

@@ -1,5 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { memo } from 'react';
+import { swapped } from '../../cards/decks';
 import { SAME_LANGUAGE } from '../../constants/messages';
 import type { LanguagePair } from '../../types/fields';
 import LanguagePill from '../common/LanguagePill';
@@ -28,9 +29,7 @@ export default memo(function SideLanguages({
           glyph={ArrowLeftRight}
           tone="accent"
           label="Swap languages"
-          onPress={() =>
-            onChange({ sourceLang: targetLang, targetLang: sourceLang })
-          }
+          onPress={() => onChange(swapped({ sourceLang, targetLang }))}
         />
         <LanguagePill
           title="Back language"

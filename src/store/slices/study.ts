@@ -1,7 +1,65 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Rating } from '../../cards/schedule';
+import type { StudyMode } from '../../cards/sides';
+import type { Schedule } from '../../types/card';
+
+/** A rating, with what Undo needs. */
+interface Review {
+  cardId: string;
+  rating: Rating;
+  before: Schedule;
+  /** The local date that it was counted on. */
+  day: string;
+}
+
+export interface Round {
+  /** Undefined for every deck. */
+  deckId: string | undefined;
+  cardIds: string[];
+  /** Free practice reschedules nothing. */
+  isPractice: boolean;
+  reviews: Review[];
+}
+
+interface StudyState {
+  mode: StudyMode;
+  round: Round;
+  /** The cards of the latest import, so that it can be undone after its toast has gone. */
+  importedIds: string[];
+}
+
+const initialState: StudyState = {
+  mode: 'flip',
+  round: { deckId: undefined, cardIds: [], isPractice: false, reviews: [] },
+  importedIds: [],
+};
 
 export const studySlice = createSlice({
   name: 'study',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    modeChosen(state, { payload }: PayloadAction<StudyMode>) {
+      state.mode = payload;
+    },
+    roundStarted(state, { payload }: PayloadAction<Omit<Round, 'reviews'>>) {
+      state.round = { ...payload, reviews: [] };
+    },
+    cardReviewed(state, { payload }: PayloadAction<Review>) {
+      state.round.reviews.push(payload);
+    },
+    reviewUndone(state) {
+      state.round.reviews.pop();
+    },
+    importNoted(state, { payload }: PayloadAction<string[]>) {
+      state.importedIds = payload;
+    },
+  },
 });
+
+export const {
+  modeChosen,
+  roundStarted,
+  cardReviewed,
+  reviewUndone,
+  importNoted,
+} = studySlice.actions;
