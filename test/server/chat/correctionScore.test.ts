@@ -11,6 +11,7 @@ it.each([
   ],
   ['Corrected sentence: She **goes** to school every day.', CORRECTED],
   ['**She go to school every day.** is right.', undefined],
+  ['The part "to school every day" is fine.', undefined],
   ['Well done! Try **We walk home at night.**', undefined],
 ])('the benchmark reads the correction in %j', (reply, rewrite) => {
   expect(rewriteIn(reply, SENTENCE)).toBe(rewrite);
