@@ -49,6 +49,20 @@ body {
   overflow: hidden;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/*
+ * On a phone, a covered screen keeps its size. The navigator's browser build
+ * collapses it, and a list whose rows measure nothing would mount them all.
+ */
+#app div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .strip {
   font:
     13px/19px Inter,

@@ -4,7 +4,7 @@ import {
   type Page,
 } from 'playwright-core';
 import { DATABASE_NAME } from '../../src/services/storage/keyValue';
-import { findProgram } from './prerequisites';
+import { findProgram } from './findProgram';
 
 interface PhoneOptions extends BrowserContextOptions {
   /** For Chromium, such as a fake camera's. */

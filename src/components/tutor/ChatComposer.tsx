@@ -4,7 +4,13 @@ import Square from 'lucide-react-native/icons/square';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { corner, space, themedStyles } from '../../theme';
+import {
+  corner,
+  space,
+  TAP_TARGET,
+  themedStyles,
+  typeScale,
+} from '../../theme';
 import Counter from '../common/Counter';
 import ServerNotice from '../common/ServerNotice';
 import { IconButton, TextBox } from '../ui';
@@ -81,5 +87,9 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  input: { flex: 1, maxHeight: 140, paddingVertical: space.sm },
+  input: {
+    flex: 1,
+    maxHeight: 140,
+    paddingVertical: (TAP_TARGET - typeScale.body.lineHeight) / 2,
+  },
 }));

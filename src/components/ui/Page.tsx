@@ -1,10 +1,13 @@
-import { memo, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../../theme';
 import Banners from './Banners';
 import Hairline from './Hairline';
+import { IsSheetOpenContext } from './sheets/SheetProvider';
 import TitleBar, { type TitleBarProps } from './TitleBar';
+import Toaster from './Toaster';
 
 export interface PageProps extends TitleBarProps {
   children: ReactNode;
@@ -14,6 +17,14 @@ export interface PageProps extends TitleBarProps {
   toolbar?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+}
+
+/** In a browser, a page with no control can be scrolled by keyboard only if it takes focus. */
+const KEYBOARD_STOP = Platform.select({ web: 0 as const });
+
+function PageToaster() {
+  const isUnderSheet = useContext(IsSheetOpenContext);
+  return useIsFocused() && !isUnderSheet && <Toaster />;
 }
 
 /** A screen's frame: header, banners, and content kept clear of insets and the keyboard. */
@@ -48,16 +59,20 @@ export default memo(function Page({
         <Hairline />
         <Banners />
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-        {fixed ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        )}
+        <View style={styles.fill}>
+          {fixed ? (
+            children
+          ) : (
+            <ScrollView
+              tabIndex={KEYBOARD_STOP}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          <PageToaster />
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

@@ -1,44 +1,22 @@
-import { memo, useEffect } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { saveRecords } from '../../store/records';
 import { hideToast } from '../../store/slices/toast';
 import { corner, space, themedStyles } from '../../theme';
 import AppText from './AppText';
 import Tappable from './Tappable';
-import { useAnnouncement } from './useAnnouncement';
 
-const BRIEF_MS = 3000;
-const LONG_MS = 7000;
-/** Clears the tab bar, and a page's footer. */
-const LIFT = 76;
-
+/** The current toast, at the bottom of whatever holds it. */
 export default memo(function Toaster() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
-  const { bottom } = useSafeAreaInsets();
-  useAnnouncement(toast ? [toast.message, toast.detail].join('. ') : undefined);
-
-  useEffect(() => {
-    if (toast) {
-      const timer = setTimeout(
-        () => dispatch(hideToast()),
-        toast.detail || toast.action ? LONG_MS : BRIEF_MS,
-      );
-      return () => clearTimeout(timer);
-    }
-  }, [toast, dispatch]);
-
   const action = toast?.action;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+    <View style={styles.layer}>
       {toast && (
-        <View
-          role="alert"
-          style={[styles.toast, { marginBottom: bottom + LIFT }]}
-        >
+        <View role="alert" style={styles.toast}>
           <View style={styles.texts}>
             <AppText variant="strong" tone="ground">
               {toast.message}
@@ -68,7 +46,7 @@ export default memo(function Toaster() {
           )}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 });
 
@@ -81,7 +59,7 @@ const useStyles = themedStyles(colors => ({
   },
   toast: {
     flexDirection: 'row',
-    marginHorizontal: space.lg,
+    margin: space.lg,
     borderRadius: corner.md,
     backgroundColor: colors.text,
     pointerEvents: 'box-none',

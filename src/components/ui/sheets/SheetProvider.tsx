@@ -30,6 +30,8 @@ export const ShowSheetContext = createContext<(sheet: SheetRequest) => void>(
   () => {},
 );
 
+export const IsSheetOpenContext = createContext(false);
+
 /** Holds the app's only modal: iOS drops one that opens while another is closing. */
 export default function SheetProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
@@ -48,8 +50,8 @@ export default function SheetProvider({ children }: { children: ReactNode }) {
 
   return (
     <ShowSheetContext value={show}>
-      {children}
-      {sheet ? (
+      <IsSheetOpenContext value={!!sheet}>{children}</IsSheetOpenContext>
+      {sheet && (
         <Modal
           transparent
           statusBarTranslucent
@@ -85,8 +87,6 @@ export default function SheetProvider({ children }: { children: ReactNode }) {
             </View>
           </KeyboardAvoidingView>
         </Modal>
-      ) : (
-        <Toaster />
       )}
     </ShowSheetContext>
   );
