@@ -1,4 +1,4 @@
-import type { Generation, Generator, Sampling } from '../engines/types';
+import type { Generation, Generator, Sampling } from '../../engines/types';
 
 /** Gemma's advised top-p and top-k, but cooler than its advised 1: learners copy its slips. */
 export const TUTOR_SAMPLING: Sampling = {
