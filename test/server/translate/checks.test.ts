@@ -95,6 +95,7 @@ it.each([
     'Si está.',
   ],
   ['dropped', 'en>es', 'Call me on 600123456.', '600123456.'],
+  ['dropped', 'de>th', 'Unsinn', '3'],
   [
     'invented',
     'en>es',

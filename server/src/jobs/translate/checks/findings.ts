@@ -23,12 +23,23 @@ export interface Finding {
   isDoubt: boolean;
 }
 
+/** Every letter counts 1, and those of denser scripts this much more. */
+const WEIGHTS: [RegExp, number][] = [
+  [/[\p{L}\p{Mc}\p{N}]/gu, 1],
+  [/(?![\p{sc=Tamil}\p{sc=Malayalam}])\p{Lo}/gu, 0.2],
+  [/\p{sc=Hangul}/gu, 0.8],
+  [/\p{sc=Han}/gu, 1.8],
+];
+
 /** Length in Latin letters' worth, so that texts in different scripts compare. */
 export const sizeOf = (text: string) =>
-  text
-    .replace(/[^\p{L}\p{Mc}\p{N}]/gu, '')
-    .replace(/\p{sc=Han}/gu, '...')
-    .replace(/\p{sc=Hangul}/gu, '..').length;
+  Math.round(
+    WEIGHTS.reduce(
+      (size, [letters, weight]) =>
+        size + weight * (text.match(letters)?.length ?? 0),
+      0,
+    ),
+  );
 
 /** What the checks know of a source text or of its translation. */
 export function describe(whole: string, lang: LanguageCode) {

@@ -1,6 +1,7 @@
 import type { LanguageCode } from '@wayword/contract/languages';
 import { splitSentences } from '@wayword/contract/sentences';
 import type { TranslationTask } from '../../../engines/types';
+import { quantitiesIn } from '../../../text/numbers/quantities';
 import { describe, doubt, wrong } from './findings';
 import type { Check, Finding, Side } from './findings';
 import { checkLanguage, checkScript } from './language';
@@ -10,12 +11,15 @@ const checkPresence: Check = (source, result) => {
   if (result.size === 0) {
     return wrong('empty');
   }
-  // "Twelve" may become "12", but "Gate 12" may not.
-  return (
-    result.words.length === 0 &&
-    /\p{Nd}/u.test(source.text) &&
-    (source.words.length > 1 ? wrong : doubt)('dropped')
-  );
+  if (result.words.length > 0) {
+    return false;
+  }
+  // "Twelve" may become "12" and "7 pm" "19:00", but other words may not go.
+  const numbers = quantitiesIn(source.text, source.lang);
+  const isNumber =
+    numbers.length > 0 &&
+    (source.words.length === 1 || numbers.every(({ inDigits }) => !inDigits));
+  return (isNumber ? doubt : wrong)('dropped');
 };
 
 const checkLiterals: Check = (source, result) => {
@@ -52,8 +56,8 @@ const checkLength: Check = (source, result) => {
   const ratio = (result.size + SLACK) / (source.size + SLACK);
   const excess = Math.max(ratio, 1 / ratio);
   return (
-    excess > 1.8 &&
-    (excess > 2.3 ? wrong : doubt)(ratio > 1 ? 'invented' : 'dropped')
+    excess > 1.7 &&
+    (excess > 2 ? wrong : doubt)(ratio > 1 ? 'invented' : 'dropped')
   );
 };
 
