@@ -51,9 +51,14 @@ const checkLoops: Check = (source, result) => {
 
 /** Short texts vary most, so both lengths get this much added before they compare. */
 const SLACK = 10;
+/** The letters saved by a digit that the other side spells out. */
+const SPELT_DIGIT = 3;
 
 const checkLength: Check = (source, result) => {
-  const ratio = (result.size + SLACK) / (source.size + SLACK);
+  const digits = ({ text }: Side) => text.match(/\p{Nd}/gu)?.length ?? 0;
+  const length = (side: Side, other: Side) =>
+    side.size + SLACK + SPELT_DIGIT * Math.max(0, digits(side) - digits(other));
+  const ratio = length(result, source) / length(source, result);
   const excess = Math.max(ratio, 1 / ratio);
   return (
     excess > 1.7 &&
