@@ -3,7 +3,7 @@ import type { LanguageCode } from '@wayword/contract/languages';
 import { gapIn, splitSentences } from '@wayword/contract/sentences';
 
 /** A sentence or a line, with what stands around it and needs no model. */
-export interface Unit {
+interface Unit {
   before: string;
   text: string;
   after: string;

@@ -56,13 +56,13 @@ const SPELT_DIGIT = 3;
 
 const checkLength: Check = (source, result) => {
   const digits = ({ text }: Side) => text.match(/\p{Nd}/gu)?.length ?? 0;
-  const length = (side: Side, other: Side) =>
-    side.size + SLACK + SPELT_DIGIT * Math.max(0, digits(side) - digits(other));
-  const ratio = length(result, source) / length(source, result);
-  const excess = Math.max(ratio, 1 / ratio);
+  const isLonger = result.size > source.size;
+  const [short, long] = isLonger ? [source, result] : [result, source];
+  const saved = SPELT_DIGIT * Math.max(0, digits(short) - digits(long));
+  const ratio = (long.size + SLACK) / (short.size + saved + SLACK);
   return (
-    excess > 1.7 &&
-    (excess > 2 ? wrong : doubt)(ratio > 1 ? 'invented' : 'dropped')
+    ratio > 1.7 &&
+    (ratio > 2 ? wrong : doubt)(isLonger ? 'invented' : 'dropped')
   );
 };
 
