@@ -2,7 +2,14 @@ import type { Permission, Permissions } from '../../src/services/capture';
 
 const DEVICES: Record<Permission, MediaStreamConstraints> = {
   camera: { video: { facingMode: 'environment', width: 1920 } },
-  microphone: { audio: true },
+  // These filters are for calls; the server gets the sound as it is.
+  microphone: {
+    audio: {
+      echoCancellation: false,
+      noiseSuppression: false,
+      autoGainControl: false,
+    },
+  },
 };
 
 export const openStream = (device: Permission) =>

@@ -23,6 +23,12 @@ async function asWav(recording: Blob) {
 export const recorder: Recorder = {
   async start(onLevel) {
     const stream = await openStream('microphone');
+    const tape = new MediaRecorder(stream);
+    const taped = new Promise<Blob>(resolve => {
+      tape.ondataavailable = ({ data }) => resolve(data);
+    });
+    tape.start();
+
     const audio = new AudioContext();
     const meter = audio.createAnalyser();
     audio.createMediaStreamSource(stream).connect(meter);
@@ -31,11 +37,6 @@ export const recorder: Recorder = {
       meter.getFloatTimeDomainData(block);
       onLevel(Math.min(1, Math.sqrt(Math.max(0, ...block))));
     }, METER_MS);
-    const tape = new MediaRecorder(stream);
-    const taped = new Promise<Blob>(resolve => {
-      tape.ondataavailable = ({ data }) => resolve(data);
-    });
-    tape.start();
     return {
       async stop() {
         clearInterval(metering);

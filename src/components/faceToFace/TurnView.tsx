@@ -33,7 +33,8 @@ export default memo(function TurnView({ turn, lang, isLatest }: Props) {
   const text = isOwn ? sourceText : translatedText;
   const canReplay = status === 'done' && speech.hasVoice && !isDictating;
   const isLong =
-    sourceText.length > LONG_TURN || LONG_WORD.test(translatedText);
+    Math.max(sourceText.length, translatedText.length) > LONG_TURN ||
+    LONG_WORD.test(translatedText);
   const latestVariant = isLong ? 'heading' : 'display';
   const style = isOwn ? styles.said : styles.heard;
 
