@@ -5,7 +5,7 @@ import type { LanguagePair } from '../../types/fields';
 import { cardForm, contentOf, frontKey } from '../content';
 import { languageIn, type Role } from './columnNames';
 import { isOwnHeader, unguardFormula } from './exports';
-import { bodyOf, guessLayout, type Layout } from './layout';
+import { bodyOf, guessLayout, HEADER_DEPTH, type Layout } from './layout';
 import { plainText } from './markup';
 import { parseTable, type Table, type TableRow } from './table';
 
@@ -29,7 +29,7 @@ export const cardFileFormat = (usual: LanguagePair): FileFormat<CardFile> => ({
   notText:
     "This file isn't UTF-8 text. Save a spreadsheet as “CSV UTF-8”, or export from Anki as “Notes in Plain Text”.",
   parse(text) {
-    const table = parseTable(text);
+    const table = parseTable(text, HEADER_DEPTH + MAX_ROWS);
     const layout = guessLayout(table, usual);
     const { length } = bodyOf(table, layout);
     if (length === 0) {

@@ -16,7 +16,8 @@ export interface Layout {
   pair: LanguagePair;
 }
 
-const MAX_TITLE_ROWS = 10;
+/** A header is looked for in this many rows. */
+export const HEADER_DEPTH = 10;
 const SAMPLE_ROWS = 200;
 const MAX_COLUMNS = 100;
 
@@ -89,23 +90,35 @@ function findSides(samples: Sample[]): Columns {
   };
 }
 
-/** `usual` is the pair to assume where the table names none. */
-export function guessLayout(table: Table, usual: LanguagePair): Layout {
-  const top = table.rows.slice(0, MAX_TITLE_ROWS + 1).map(row => row.cells);
-  const samples = sampleColumns(table);
-  const languageColumns = findLanguageColumns(samples);
-  const [sourceLang, targetLang] = languageColumns;
-  const sides = findSides(
-    samples.filter(({ index }) => !languageColumns.includes(index)),
-  );
-  // Columns of languages are left out, or each of their rows would pass for "Spanish, English".
-  const headers = top.map(cells =>
+/** The rows at the top, each read as a header if it can be one. */
+function readTop(top: string[][], candidates: Sample[]) {
+  // A language named in row after row is a deck or a tag, not a heading.
+  const canBeHeading = (cell: string, column: number) =>
+    candidates.some(({ index }) => index === column) &&
+    !(
+      languageNamed(cell) && top.filter(row => row[column] === cell).length > 1
+    );
+  return top.map(cells =>
     readHeader(
       cells
         .slice(0, MAX_COLUMNS)
-        .map((cell, index) => (languageColumns.includes(index) ? '' : cell)),
+        .map((cell, column) => (canBeHeading(cell, column) ? cell : '')),
     ),
   );
+}
+
+/** `usual` is the pair to assume where the table names none. */
+export function guessLayout(table: Table, usual: LanguagePair): Layout {
+  const top = table.rows.slice(0, HEADER_DEPTH).map(row => row.cells);
+  const samples = sampleColumns(table);
+  const languageColumns = findLanguageColumns(samples);
+  const [sourceLang, targetLang] = languageColumns;
+  const candidates = samples.filter(
+    ({ index }) => !languageColumns.includes(index),
+  );
+  const sides = findSides(candidates);
+  const firstFull = top.findIndex(cells => cells[sides.back]?.trim());
+  const headers = readTop(top, candidates);
   const header = headers.find(Boolean);
   // A header that names only one of the usual languages still tells which way round they go.
   const isTurned =
@@ -119,12 +132,7 @@ export function guessLayout(table: Table, usual: LanguagePair): Layout {
       ...header?.columns,
     },
     hasHeader: !!header,
-    headerIndex: header
-      ? headers.indexOf(header)
-      : Math.max(
-          0,
-          top.findIndex(cells => cells[sides.back]?.trim()),
-        ),
+    headerIndex: header ? headers.indexOf(header) : Math.max(0, firstFull),
     pair: {
       sourceLang: header?.sourceLang ?? assumed.sourceLang,
       targetLang: header?.targetLang ?? assumed.targetLang,

@@ -67,6 +67,16 @@ test.each([
   ]);
 });
 
+test.each([
+  'cat,gato,Spanish\nword,palabra,Spanish',
+  '#deck column:1\nTrip\tcat\tgato\nSpanish\tword\tpalabra',
+])('a card that looks like a header stays a card in %j', text => {
+  expect(sidesIn(text)).toEqual([
+    ['cat', 'gato'],
+    ['word', 'palabra'],
+  ]);
+});
+
 test("Quizlet's semicolons between cards are rows", () => {
   expect(sidesIn('pan,bread;sal,salt;')).toEqual([
     ['pan', 'bread'],
