@@ -2,7 +2,7 @@ import type { Card } from '../types/card';
 import { sample } from './sample';
 import { dueCards, isNew } from './schedule';
 
-export const ROUND_SIZE = 20;
+const ROUND_SIZE = 20;
 
 const reviewsThenLongestDue = (a: Card, b: Card) =>
   Number(isNew(a)) - Number(isNew(b)) ||

@@ -5,7 +5,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { Side } from './sides';
 
 const BEST_FIRST = ['right', 'accents', 'near', 'wrong'] as const;
-export type Verdict = (typeof BEST_FIRST)[number];
+type Verdict = (typeof BEST_FIRST)[number];
 
 const NOT_A_LETTER = /[\p{P}\s´`]/gu;
 const ASIDE = /\([^)]*\)|\[[^\]]*\]/g;

@@ -1,12 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { frontOf } from '../cards/sides';
-import CardSide from '../components/study/CardSide';
-import QuizChoices from '../components/study/QuizChoices';
+import QuestionRun from '../components/quiz/QuestionRun';
 import QuizMinimum from '../components/study/QuizMinimum';
+import QuizPrompt from '../components/study/QuizPrompt';
 import QuizSummary from '../components/study/QuizSummary';
-import StepMeter from '../components/study/StepMeter';
-import { Button, Page, Panel, useAnnouncement } from '../components/ui';
+import { Page } from '../components/ui';
 import { useAppDispatch } from '../store/hooks';
 import { drawQuiz } from '../store/study';
 
@@ -17,15 +14,8 @@ interface Props {
 
 export default function QuizScreen({ deckId, onBack }: Props) {
   const dispatch = useAppDispatch();
-  const newQuiz = () => ({
-    questions: dispatch(drawQuiz(deckId)),
-    answers: [] as number[],
-    position: 0,
-  });
-  const [quiz, setQuiz] = useState(newQuiz);
-  const { questions, answers, position } = quiz;
-  const question = questions[position];
-  useAnnouncement(question?.card.front);
+  const draw = () => dispatch(drawQuiz(deckId));
+  const [questions, setQuestions] = useState(draw);
 
   if (questions.length === 0) {
     return (
@@ -35,52 +25,16 @@ export default function QuizScreen({ deckId, onBack }: Props) {
     );
   }
   return (
-    <Page
-      // Each question starts scrolled to its top.
-      key={position}
+    <QuestionRun
       title="Quiz"
-      onBack={onBack}
-      toolbar={<StepMeter done={answers.length} total={questions.length} />}
-      footer={
-        question ? (
-          <Button
-            label={position + 1 < questions.length ? 'Next' : 'See score'}
-            disabled={answers.length === position}
-            onPress={() => setQuiz({ ...quiz, position: position + 1 })}
-          />
-        ) : (
-          <>
-            <Button
-              kind="tinted"
-              label="New quiz"
-              onPress={() => setQuiz(newQuiz())}
-            />
-            <Button label="Done" onPress={onBack} />
-          </>
-        )
-      }
-    >
-      {question ? (
-        <>
-          <Panel style={styles.prompt}>
-            <CardSide side={frontOf(question.card)} />
-          </Panel>
-          <QuizChoices
-            choices={question.choices}
-            correctIndex={question.correctIndex}
-            chosenIndex={answers[position]}
-            onChoose={index =>
-              setQuiz({ ...quiz, answers: [...answers, index] })
-            }
-          />
-        </>
-      ) : (
+      questions={questions}
+      renderPrompt={({ card }) => <QuizPrompt card={card} />}
+      renderSummary={answers => (
         <QuizSummary questions={questions} answers={answers} />
       )}
-    </Page>
+      againLabel="New quiz"
+      onAgain={() => setQuestions(draw())}
+      onBack={onBack}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: { flexGrow: 1, justifyContent: 'center' },
-});

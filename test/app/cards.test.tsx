@@ -144,3 +144,10 @@ test('a quiz is scored offline and reschedules nothing', async () => {
   expect(screen.getByText('3/4 correct')).toBeOnTheScreen();
   expect(app.stored('cards')).toEqual(numberedCards(4));
 });
+
+test('Ask tutor opens a chat about the card', async () => {
+  await openCards([card('cat', 'gato')]);
+  await press('More for cat');
+  await press('Ask tutor');
+  expect(screen.getByText('cat (gato)')).toBeOnTheScreen();
+});

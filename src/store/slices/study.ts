@@ -12,7 +12,7 @@ interface Review {
   day: string;
 }
 
-export interface Round {
+interface Round {
   /** Undefined for every deck. */
   deckId: string | undefined;
   cardIds: string[];
