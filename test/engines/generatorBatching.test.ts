@@ -1,4 +1,5 @@
-import { expect, it } from 'vitest';
+import { LlamaContextSequence } from 'node-llama-cpp';
+import { expect, it, vi } from 'vitest';
 import { examplePrompter, testTranslate } from '../models/translate';
 import { describeWith } from '../support/prerequisites';
 import { generatorFrom } from './generatorSupport';
@@ -56,6 +57,22 @@ describeWith(['pip'], 'the generator on the test translator', () => {
       'Wasser',
       'agua',
     ]);
+  });
+
+  it('starts no new evaluation for a sentence, since each one holds on to memory', async () => {
+    const started = vi.spyOn(
+      LlamaContextSequence.prototype,
+      'evaluateWithMetadata',
+    );
+    for (const seed of [1, 2, 3]) {
+      await translate('Thank you.', 'es', { maxTokens: 2 });
+      await translate('Thank you.', 'es', {
+        maxTokens: 2,
+        temperature: 1,
+        seed,
+      });
+    }
+    expect(started).toHaveBeenCalledOnce();
   });
 
   it('counts tokens, and refuses a prompt that it would have to cut', async () => {

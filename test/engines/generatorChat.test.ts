@@ -53,13 +53,18 @@ describe('the generator on the test tutor', () => {
   });
 
   it('samples afresh each time, unless it is given a seed', async () => {
-    const twice = async seed => {
-      const sample = () =>
-        model.generate({ prompt: 'A', temperature: 2, maxTokens: 8, seed });
-      return new Set([(await sample()).text, (await sample()).text]).size;
-    };
-    expect(await twice(undefined)).toBe(2);
-    expect(await twice(7)).toBe(1);
+    const sample = async seed =>
+      (
+        await model.generate({
+          prompt: 'A',
+          temperature: 2,
+          maxTokens: 6,
+          seed,
+        })
+      ).text;
+    expect(await sample()).not.toBe(await sample());
+    expect(await sample(7)).toBe(await sample(7));
+    expect(await sample(7)).not.toBe(await sample(8));
   });
 
   behavesAsChatModel(model);

@@ -38,9 +38,10 @@ export class Batcher {
   }
 
   /** Fails what is left, and waits for the step that is under way. */
-  async stop() {
+  async dispose() {
     this.failAll(new Error('The language model was unloaded.'));
     await this.running;
+    await Promise.all(this.lanes.map(lane => lane.dispose()));
   }
 
   private get tasks() {
@@ -58,30 +59,32 @@ export class Batcher {
       await this.cpu
         .turn(() => this.step())
         .catch(error => this.failAll(error));
-      await this.sweep();
+      this.sweep();
     }
     this.running = undefined;
   }
 
   private async step() {
-    await this.sweep();
+    this.sweep();
     await this.admit();
-    const busy = this.lanes.filter(lane => lane.task);
-    const counts = planStep(busy.map(lane => lane.pending));
-    await Promise.all(
-      counts.map(async (count, index) => {
-        // Each lane is in the batch before the next one wakes, and the library sends it a cycle later.
-        await nextCycle();
-        await busy[index]?.advance(count);
-      }),
-    );
+    for (const { lanes, count } of planStep(
+      this.lanes.filter(lane => lane.task),
+    )) {
+      await Promise.all(
+        lanes.map(async lane => {
+          // Each lane is in the batch before the next one wakes, and the library sends it a cycle later.
+          await nextCycle();
+          await lane.advance(count);
+        }),
+      );
+    }
   }
 
-  private async sweep() {
+  private sweep() {
     this.waiting = this.waiting.filter(task => !task.over);
     for (const lane of this.lanes) {
       if (lane.task?.over) {
-        await lane.release();
+        lane.task = undefined;
       }
     }
   }

@@ -6,7 +6,7 @@ import type { LanguageModel, Workload } from '../types';
 import { Batcher } from './batcher';
 import { contextOptions, loadModel, type Traits } from './load';
 import { createReply } from './reply';
-import { samplerOf } from './sampling';
+import { pickingFor } from './sampling';
 import { vocabularyOf } from './vocabulary';
 
 async function createGenerator(
@@ -16,7 +16,6 @@ async function createGenerator(
   cpu: CpuShare,
 ): Promise<Generator> {
   const vocabulary = vocabularyOf(model, traits);
-  const sampler = samplerOf(model, traits);
   const contextSize = Math.min(workload.contextSize, model.trainContextSize);
   const context = await model.createContext(
     contextOptions({ ...workload, contextSize }, traits, cpu.threads),
@@ -36,14 +35,14 @@ async function createGenerator(
       const reply = createReply(vocabulary, generation);
       return batcher.submit({
         ...tokens,
-        sampling: sampler(generation, reply.tokens),
+        picking: pickingFor(model, traits, generation, reply.tokens),
         signal: generation.signal,
         onToken: reply.add,
       });
     },
 
     async dispose() {
-      await batcher.stop();
+      await batcher.dispose();
       await model.dispose();
     },
   };

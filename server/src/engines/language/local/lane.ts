@@ -1,5 +1,6 @@
 import type { LlamaContextSequence, Token } from 'node-llama-cpp';
 import type { Instructions } from './instructions';
+import { Sampler } from './sampling';
 import type { Task } from './task';
 
 /** One of a context's sequences. It keeps what it has read, for a later prompt that starts the same. */
@@ -7,12 +8,14 @@ export class Lane {
   task?: Task;
   lastUsed = 0;
   private lastPromptLength = 0;
-  private writing?: ReturnType<LlamaContextSequence['evaluate']>;
+  private readonly sampler: Sampler;
 
   constructor(
     private readonly sequence: LlamaContextSequence,
     private readonly instructions: Instructions,
-  ) {}
+  ) {
+    this.sampler = new Sampler(sequence);
+  }
 
   /** How many of the first `tokens` need not be read again. */
   holds(tokens: Token[]) {
@@ -70,29 +73,22 @@ export class Lane {
     }
   }
 
-  private async evaluate(task: Task, count: number) {
-    const { sequence } = this;
-    const { prompt, instruction, sampling } = task.work;
-    const end = sequence.nextTokenIndex + count;
-    const tokens = prompt.slice(sequence.nextTokenIndex, end);
-    if (end < prompt.length) {
-      await sequence.evaluateWithoutGeneratingNewTokens(tokens);
-      if (end === instruction.length) {
-        await this.instructions.remember(sequence);
-      }
-      return;
-    }
-    this.writing ??= sequence.evaluate(tokens, sampling);
-    const next = await this.writing.next();
-    if (next.done) {
-      throw new Error('The model gave no token.');
-    }
-    task.accept(next.value);
+  dispose() {
+    return this.sampler.dispose();
   }
 
-  async release() {
-    await this.writing?.return();
-    this.writing = undefined;
-    this.task = undefined;
+  private async evaluate(task: Task, count: number) {
+    const { prompt, instruction, picking } = task.work;
+    const start = this.sequence.nextTokenIndex;
+    const end = start + count;
+    const tokens = [...prompt, ...picking.written].slice(start, end);
+    if (end >= prompt.length) {
+      task.accept(await this.sampler.next(tokens, picking));
+      return;
+    }
+    await this.sampler.next(tokens);
+    if (end === instruction.length) {
+      await this.instructions.remember(this.sequence);
+    }
   }
 }

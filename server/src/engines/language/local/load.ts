@@ -49,8 +49,7 @@ export const contextOptions = (
   sequences,
   contextSize,
   threads,
-  // A slice of the prompts, and one more token for each sequence.
-  batchSize: STEP_TOKENS + sequences,
+  batchSize: STEP_TOKENS,
   batching: { itemPrioritizationStrategy: 'firstInFirstOut' },
   // Without it, a model with a sliding window can't go back to a prompt's start.
   swaFullCache: true,

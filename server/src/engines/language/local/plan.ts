@@ -6,23 +6,33 @@ export const STEP_TOKENS = 32;
 /** llama.cpp's fast kernels take rows in fours, and leave the rest to slow ones. */
 const ROW_GROUP = 4;
 
+/** Lanes that each take in `count` tokens. */
+interface Batch<T> {
+  lanes: T[];
+  count: number;
+}
+
 /**
- * How many tokens each busy lane takes in the next step, given how many it has
- * before it can write (one, for a lane that is writing).
+ * The batches of the next step. Short prompts are read first, so that their
+ * replies are written together, but a long one doesn't hold up the others.
  *
- * Only the last lane may both read and write in a step. Otherwise llama.cpp
- * gives the lanes' results out of order, the library's sampling threads race to
- * sort them, and one reply gets another's token.
+ * All lanes of a batch take the same count. Otherwise llama.cpp gives their
+ * results out of order, the library's sampling threads race to sort them, and
+ * one reply gets another's token.
  */
-export function planStep(pending: number[]) {
-  const readers = pending.filter(count => count > 1).length;
-  const groups = Math.max(1, Math.floor(STEP_TOKENS / ROW_GROUP / readers));
-  // Beside lanes that write, a slice's first token goes into their pass.
-  const slice = groups * ROW_GROUP + (readers < pending.length ? 1 : 0);
-  return pending.map((count, index) => {
-    const isLast = index === pending.length - 1;
-    return count === 1 ? 1 : Math.min(slice, isLast ? count : count - 1);
-  });
+export function planStep<T extends Pick<Lane, 'pending'>>(
+  busy: T[],
+): Batch<T>[] {
+  const readers = busy.filter(lane => lane.pending > 1);
+  const writing = { lanes: busy.filter(lane => lane.pending === 1), count: 1 };
+  if (readers.length === 0) {
+    return [writing];
+  }
+  const pending = readers.map(lane => lane.pending);
+  const share = Math.floor(STEP_TOKENS / readers.length);
+  const slice = share - (share % ROW_GROUP) || share;
+  const reading = { lanes: readers, count: Math.min(slice, ...pending) };
+  return Math.max(...pending) > STEP_TOKENS ? [writing, reading] : [reading];
 }
 
 /**

@@ -1,13 +1,14 @@
 import { setMaxListeners } from 'node:events';
-import type { SequenceEvaluateOptions, Token } from 'node-llama-cpp';
+import type { Token } from 'node-llama-cpp';
 import type { Generated } from '../../types';
+import type { Picking } from './sampling';
 
 /** A generation in the model's own terms. */
 export interface Work {
   prompt: Token[];
   /** The start of `prompt` that may be copied to other sequences; often empty. */
   instruction: Token[];
-  sampling: SequenceEvaluateOptions;
+  picking: Picking;
   signal: AbortSignal;
   /** Gives the finished reply once `token` has ended it. */
   onToken(token: Token): Generated | undefined;
