@@ -1,3 +1,4 @@
+import { minBy, range } from 'es-toolkit';
 import type { Box } from './types';
 
 export interface Point {
@@ -49,19 +50,57 @@ export function boxAround(points: Point[], angle: number): Box {
   };
 }
 
-/** A box shorter than this may be one tall character, not a column. */
-const SHORTEST_COLUMN = 1.6;
+const DEGREE = Math.PI / 180;
+
+/** The smallest box at any angle which holds the points. */
+export function tightestBox(points: Point[]) {
+  const best = (degrees: number[]) =>
+    minBy(
+      degrees.map(angle => boxAround(points, angle * DEGREE)),
+      // A round blob fits every angle; it is most likely level.
+      box => box.width * box.height * (1 + Math.abs(box.angle) / 3),
+    )!;
+  const rough = best(range(-45, 45, 3)).angle / DEGREE;
+  return best(range(-6, 7).map(step => rough + step / 4));
+}
+
+export const grown = (box: Box, by: number): Box => ({
+  ...box,
+  width: box.width + by,
+  height: box.height + by,
+});
+
+/** The same box in a picture that is `factor` times the size. */
+export const scaled = (box: Box, factor: number): Box => ({
+  x: box.x * factor,
+  y: box.y * factor,
+  width: box.width * factor,
+  height: box.height * factor,
+  angle: box.angle,
+});
+
+export function contains(box: Box, point: Point) {
+  const { x, y } = rotate(
+    { x: point.x - box.x, y: point.y - box.y },
+    -box.angle,
+  );
+  return Math.abs(x) < box.width / 2 && Math.abs(y) < box.height / 2;
+}
+
+export const onItsSide = (box: Box): Box => ({
+  ...box,
+  width: box.height,
+  height: box.width,
+  angle: box.angle + Math.PI / 2,
+});
+
+/** A character or two, which could run either way. */
+export const isSquarish = ({ width, height }: Box) =>
+  Math.max(width / height, height / width) < 1.6;
 
 /** A tall box is read downwards: it is a column, or a line that lies on its side. */
-export const alongItsText = (box: Box): Box =>
-  box.height > box.width * SHORTEST_COLUMN
-    ? {
-        ...box,
-        width: box.height,
-        height: box.width,
-        angle: box.angle + Math.PI / 2,
-      }
-    : box;
+export const alongItsText = (box: Box) =>
+  box.height > box.width && !isSquarish(box) ? onItsSide(box) : box;
 
 export const runsDown = (box: Box) =>
   Math.abs(Math.sin(box.angle)) > Math.SQRT1_2;

@@ -30,6 +30,9 @@ export async function decodePhoto(image: Uint8Array): Promise<Picture> {
   }
 }
 
+export const toSharp = ({ data, width, height }: Picture) =>
+  sharp(data, { raw: { width, height, channels: 3 } });
+
 /**
  * The inside of a box, straightened and scaled to the given size. sharp would
  * need three passes over the whole surrounding area for each tilted line.

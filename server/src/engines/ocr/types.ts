@@ -28,11 +28,14 @@ export interface Line {
   text: string;
 }
 
-export interface LineFinder {
-  find(photo: Picture): Promise<Box[]>;
+/** What one reader made of a box. */
+export interface Reading {
+  box: Box;
+  /** From left to right, whichever way the script runs. */
+  words: Word[];
+  /** The share of the box's length in which it saw no character. */
+  skipped: number;
 }
 
-export interface LineReader {
-  /** The words from left to right, whichever way the script runs. */
-  read(photo: Picture, box: Box): Promise<Word[]>;
-}
+export type LineFinder = (photo: Picture) => Promise<Box[]>;
+export type LineReader = (photo: Picture, box: Box) => Promise<Reading>;

@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit';
-import sharp, { type Region } from 'sharp';
-import { boxAround, cornersOf } from '../box';
+import type { Region } from 'sharp';
+import { boxAround, cornersOf, scaled } from '../box';
+import { toSharp } from '../picture';
 import type { Box, LineFinder, Picture } from '../types';
 import { boxesIn } from './regions';
 import { openModel } from './session';
@@ -14,10 +15,13 @@ const PLANES = [
 const TILE = 32;
 /** The model's time goes by its pixels: few for a first look, more for small print. */
 const GLANCE_PIXELS = 150_000;
-const CLOSE_PIXELS = 800_000;
-/** Line heights in the model's input: under the first it misses lines, at the second it does well. */
-const SMALL_PRINT = 11;
-const CLEAR_PRINT = 17;
+const SMALL_PRINT_PIXELS = 250_000;
+const TINY_PRINT_PIXELS = 700_000;
+/** Line heights in the model's input: it misses lines under the first, and does well at the second. */
+const TINY_PRINT = 11;
+const CLEAR_PRINT = 21;
+/** A second look must magnify at least this much to be worth its time. */
+const LEAST_ZOOM = 1.4;
 
 /** PP-OCR's text detector. It looks twice only at photos with small print, or none. */
 export async function openPaddleFinder(
@@ -27,13 +31,11 @@ export async function openPaddleFinder(
   const run = await openModel(file, threads, PLANES);
 
   async function look(photo: Picture, area: Region, scale: number) {
-    const scaled = (side: number) => Math.max(1, Math.round(side * scale));
-    const padding = (side: number) => (TILE - (scaled(side) % TILE)) % TILE;
-    const { data, info } = await sharp(photo.data, {
-      raw: { width: photo.width, height: photo.height, channels: 3 },
-    })
+    const resize = (side: number) => Math.max(1, Math.round(side * scale));
+    const padding = (side: number) => (TILE - (resize(side) % TILE)) % TILE;
+    const { data, info } = await toSharp(photo)
       .extract(area)
-      .resize(scaled(area.width), scaled(area.height), { fit: 'fill' })
+      .resize(resize(area.width), resize(area.height), { fit: 'fill' })
       .extend({
         right: padding(area.width),
         bottom: padding(area.height),
@@ -42,42 +44,46 @@ export async function openPaddleFinder(
       .raw()
       .toBuffer({ resolveWithObject: true });
     const { scores } = await run({ ...info, data });
-    return boxesIn(scores, info.width).map(box => ({
-      x: area.left + box.x / scale,
-      y: area.top + box.y / scale,
-      width: box.width / scale,
-      height: box.height / scale,
-      angle: box.angle,
-    }));
+    return boxesIn(scores, info.width)
+      .map(box => scaled(box, 1 / scale))
+      .map(box => ({ ...box, x: area.left + box.x, y: area.top + box.y }));
   }
 
-  return {
-    async find(photo) {
-      const whole = {
-        left: 0,
-        top: 0,
-        width: photo.width,
-        height: photo.height,
-      };
-      const scale = scaleFor(whole, GLANCE_PIXELS);
-      const boxes = await look(photo, whole, scale);
-      const smallest = Math.min(...boxes.map(box => box.height));
-      const found = boxes.length > 0;
-      if (found && smallest * scale >= SMALL_PRINT) {
-        return boxes;
-      }
-      const area = found ? areaAround(boxes, photo) : whole;
-      const closer = Math.min(
-        scaleFor(area, CLOSE_PIXELS),
-        found ? CLEAR_PRINT / smallest : 1,
-      );
-      return closer > scale ? look(photo, area, closer) : boxes;
-    },
+  return async photo => {
+    const whole = wholeOf(photo);
+    const scale = scaleFor(whole, GLANCE_PIXELS);
+    const boxes = await look(photo, whole, scale);
+    const closer = closerLook(boxes, photo, scale);
+    return closer.scale > scale * LEAST_ZOOM
+      ? look(photo, closer.area, closer.scale)
+      : boxes;
   };
 }
 
 const scaleFor = (area: Region, pixels: number) =>
   Math.min(2, Math.sqrt(pixels / (area.width * area.height)));
+
+const wholeOf = ({ width, height }: Picture): Region => ({
+  left: 0,
+  top: 0,
+  width,
+  height,
+});
+
+function closerLook(boxes: Box[], photo: Picture, firstScale: number) {
+  const isEmpty = boxes.length === 0;
+  const area = isEmpty ? wholeOf(photo) : areaAround(boxes, photo);
+  // Where nothing was seen, there may be print that is clear only at full size.
+  const smallest = isEmpty
+    ? CLEAR_PRINT
+    : Math.min(...boxes.map(box => box.height));
+  const pixels =
+    smallest * firstScale < TINY_PRINT ? TINY_PRINT_PIXELS : SMALL_PRINT_PIXELS;
+  return {
+    area,
+    scale: Math.min(scaleFor(area, pixels), CLEAR_PRINT / smallest),
+  };
+}
 
 /** With room around it for neighbouring lines that were too small to see. */
 function areaAround(boxes: Box[], photo: Picture): Region {
