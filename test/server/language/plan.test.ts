@@ -1,5 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { planStep } from '../../../server/src/engines/language/local/plan';
+import {
+  laneForConversation,
+  planStep,
+} from '../../../server/src/engines/language/local/plan';
 
 /** Each batch as its lanes' pending tokens, and the count that they take. */
 const plan = (...counts) =>
@@ -27,5 +30,34 @@ describe('a step', () => {
       [[1], 1],
       [[2000], 32],
     ]);
+  });
+});
+
+describe('a conversation of 110 tokens', () => {
+  const lane = (held, lastUsed, continued = false) => ({
+    holds: () => held,
+    isContinuedBy: () => continued,
+    lastUsed,
+  });
+  const [stale, older, newer] = [lane(2, 1), lane(100, 2), lane(102, 3)];
+  const [empty, own] = [lane(0, 0, true), lane(105, 4, true)];
+
+  it.each([
+    ['its own lane', [empty, newer, own], 0, own],
+    ["an empty lane before another's", [newer, empty], 0, empty],
+    ['the oldest lane with a useful start', [stale, newer, older], 0, older],
+    [
+      'the oldest of all when that start can be copied',
+      [newer, older, stale],
+      100,
+      stale,
+    ],
+  ])('takes %s', (_, free, shared, expected) => {
+    expect(
+      laneForConversation(free, {
+        prompt: Array(110),
+        instruction: Array(shared),
+      }),
+    ).toBe(expected);
   });
 });

@@ -101,7 +101,7 @@ export class Batcher {
         return;
       }
       const lane = this.workload.followUps
-        ? laneForConversation(free(), task.work.prompt)
+        ? laneForConversation(free(), task.work)
         : free()[0];
       this.waiting = this.waiting.filter(other => other !== task);
       await lane?.begin(task).catch(error => task.fail(error));

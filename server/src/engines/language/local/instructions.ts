@@ -7,10 +7,10 @@ import type { LlamaContextSequence, Token } from 'node-llama-cpp';
 const MAX_BYTES = 32 * 1024 * 1024;
 
 /** node-llama-cpp moves a sequence's state only through a file. */
-async function withFile(use: (file: string) => Promise<void>) {
+async function withFile(work: (file: string) => Promise<void>) {
   const folder = await mkdtemp(path.join(tmpdir(), 'wayword-instruction-'));
   try {
-    await use(path.join(folder, 'state'));
+    await work(path.join(folder, 'state'));
   } finally {
     await rm(folder, { recursive: true, force: true });
   }

@@ -1,5 +1,5 @@
-import type { Token } from 'node-llama-cpp';
 import type { Lane } from './lane';
+import type { Work } from './task';
 
 /** The prompt tokens read in one step, and so the longest that another engine waits. */
 export const STEP_TOKENS = 32;
@@ -39,12 +39,16 @@ export function planStep<T extends Pick<Lane, 'pending'>>(
  * A conversation goes back to its own lane, or else to an empty one. Failing
  * that, it takes the oldest of those that hold a useful start of its prompt.
  */
-export function laneForConversation(free: Lane[], prompt: Token[]) {
+export function laneForConversation(
+  free: Lane[],
+  { prompt, instruction }: Work,
+) {
   const lossless = free.filter(lane => lane.isContinuedBy(prompt));
   if (lossless.length > 0) {
     return lossless.sort((a, b) => b.holds(prompt) - a.holds(prompt))[0];
   }
-  const toRead = (lane: Lane) => prompt.length - lane.holds(prompt);
+  const toRead = (lane: Lane) =>
+    prompt.length - Math.max(lane.holds(prompt), instruction.length);
   const least = Math.min(...free.map(toRead));
   return free
     .filter(lane => toRead(lane) <= 2 * least)
