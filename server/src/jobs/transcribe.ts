@@ -8,7 +8,7 @@ import { openWav } from '../engines/whisper/audio/wav';
 import { isChinese, toChineseScript } from '../text/chinese';
 
 /** What captions put for sounds, such as "[MUSIC]". Nobody speaks a bracket. */
-const SOUND_MARKERS = /\[.*?\]|\(.*?\)|（.*?）|【.*?】|\*.*?\*|[♩-♬]/gs;
+const SOUND_MARKERS = /\[.*?\]|\(.*?\)|（.*?）|【.*?】|\*\D*?\*|[♩-♬]/gs;
 
 export async function transcribe(
   withEngine: WithEngine<Transcriber>,

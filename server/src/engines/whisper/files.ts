@@ -13,6 +13,8 @@ export interface WhisperFiles {
 }
 
 export interface WhisperConfig {
+  vocab_size: number;
+  max_target_positions: number;
   d_model: number;
   encoder_layers: number;
   decoder_layers: number;
@@ -20,6 +22,8 @@ export interface WhisperConfig {
 
 /** The same in every size of Whisper. */
 export const HEAD_WIDTH = 64;
+/** How many of the likeliest tokens the decoder gives at each step. */
+export const CHOICES = 5;
 
 export const graphFile = (folder: string, half: 'encoder' | 'decoder') =>
   path.join(folder, `${half}.onnx`);

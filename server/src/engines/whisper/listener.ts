@@ -1,13 +1,13 @@
 import type { LanguageCode } from '@wayword/contract/languages';
 import { SAMPLE_RATE } from './audio/pieces';
-import { logProbabilities } from './logits';
-import type { Network } from './network';
+import { CHOICES } from './files';
+import type { Decoder, Network } from './network';
 import { search, type Reading } from './search';
 import type { Vocabulary } from './vocabulary';
-import { POSITIONS, toWindow } from './window';
+import { toWindow } from './window';
 
-const QUICK = { fill: 50, width: 3, margin: 2 };
-const CAREFUL = { fill: POSITIONS, width: 5, margin: 4 };
+const QUICK = { stride: 19, width: 3, margin: 2 };
+const CAREFUL = { stride: 1, width: CHOICES, margin: 4 };
 
 /** How likely Whisper must find it that nobody speaks, for a piece to be dropped. */
 const NO_SPEECH = {
@@ -26,23 +26,34 @@ export type Listener = (
   signal?: AbortSignal,
 ) => Promise<(Reading & { lang: LanguageCode }) | undefined>;
 
+/** Whisper's first token names the language, or says that nobody speaks. */
+async function identify(decoder: Decoder, vocabulary: Vocabulary) {
+  const [step] = await decoder(
+    [{ trail: [], tokens: [vocabulary.start] }],
+    vocabulary.languageOrNoSpeech,
+  );
+  const { trail, choices } = step!;
+  const chanceOf = (token: number) =>
+    Math.exp(
+      choices.find(choice => choice.token === token)?.logProbability ??
+        -Infinity,
+    );
+  const [heard] = [...vocabulary.languages].reduce((a, b) =>
+    chanceOf(b[1]) > chanceOf(a[1]) ? b : a,
+  );
+  return { trail, heard, noSpeech: chanceOf(vocabulary.noSpeech) };
+}
+
 /** Reads one piece of sound, or gives nothing when nobody speaks in it. */
 export function createListener(
   network: Network,
   vocabulary: Vocabulary,
 ): Listener {
   const listenWith =
-    ({ fill, ...beam }: typeof QUICK): Listener =>
+    ({ stride, ...beam }: typeof QUICK): Listener =>
     async (piece, hint, signal) => {
-      const decoder = await network(toWindow(piece, fill), signal);
-      const [first] = await decoder([
-        { trail: [], tokens: [vocabulary.start] },
-      ]);
-      const scoreOf = logProbabilities(first!.logits);
-      const [heard] = [...vocabulary.languages].reduce((a, b) =>
-        scoreOf(b[1]) > scoreOf(a[1]) ? b : a,
-      );
-      const noSpeech = Math.exp(scoreOf(vocabulary.noSpeech));
+      const decoder = await network(toWindow(piece, stride), signal);
+      const { trail, heard, noSpeech } = await identify(decoder, vocabulary);
       if (noSpeech > NO_SPEECH[heard === 'nn' ? 'inNynorsk' : 'always']) {
         return undefined;
       }
@@ -50,15 +61,10 @@ export function createListener(
       const lang = hint ?? heard;
       const tokens = [vocabulary.languages.get(lang)!, ...vocabulary.task];
       const seconds = piece.length / SAMPLE_RATE;
-      const reading = await search(
-        decoder,
-        { trail: first!.trail, tokens },
-        vocabulary,
-        {
-          ...beam,
-          maxRepeated: (seconds + 1) * REPEATED_TOKENS_A_SECOND,
-        },
-      );
+      const reading = await search(decoder, { trail, tokens }, vocabulary, {
+        ...beam,
+        maxRepeated: (seconds + 1) * REPEATED_TOKENS_A_SECOND,
+      });
       const unsure =
         reading.outcome === 'looped' || reading.confidence < UNSURE_CONFIDENCE;
       return unsure && noSpeech > NO_SPEECH.withUnsureText

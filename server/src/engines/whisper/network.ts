@@ -1,26 +1,36 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { CpuShare } from '../types';
 import {
+  CHOICES,
   graphFile,
-  HEAD_WIDTH,
   readJson,
   type WhisperConfig,
   type WhisperFiles,
 } from './files';
 import type { Window } from './window';
 
-/** Where the tokens of one reading are in the decoder's past. */
-export type Trail = number[];
+/** The decoder's state for each token of a reading. Readings that fork share the earlier ones. */
+export type Trail = Float32Array[];
 
 export interface Branch {
   trail: Trail;
   tokens: number[];
 }
 
-/** Adds tokens to several readings in one step, and scores what could follow each. */
+/** A branch after a step, and the likeliest tokens to follow it. */
+export interface Step {
+  trail: Trail;
+  choices: { token: number; logProbability: number }[];
+}
+
+/**
+ * Adds tokens to several readings for about the cost of one, which is that of
+ * reading the weights. `bans` is -Infinity for a token that may not follow.
+ */
 export type Decoder = (
   branches: Branch[],
-) => Promise<{ trail: Trail; logits: Float32Array }[]>;
+  bans: Float32Array,
+) => Promise<Step[]>;
 
 /** Encodes a window, and gives a decoder that listens to it. */
 export type Network = (
@@ -28,45 +38,85 @@ export type Network = (
   signal?: AbortSignal,
 ) => Promise<Decoder>;
 
-/**
- * All readings share one past, and each token sees only its own trail. So
- * nothing is copied when a reading forks, and the weights are read once a step.
- */
-function maskOf(trails: Trail[], pastLength: number) {
-  const mask = new Float32Array(trails.length * pastLength).fill(-1e9);
-  trails.forEach((trail, row) => {
-    for (const slot of trail) {
-      mask[row * pastLength + slot] = 0;
-    }
-  });
-  return new Tensor(mask, [1, 1, trails.length, pastLength]);
+const HIDDEN = -1e9;
+
+/** Lays the branches out as one sequence, in which a token sees only its own reading. */
+function layOut(branches: Branch[]) {
+  const past = [...new Set(branches.flatMap(branch => branch.trail))];
+  const rows = branches.flatMap(branch =>
+    branch.tokens.map((token, at) => ({ branch, token, at })),
+  );
+  const visible = rows.flatMap(({ branch, at }) => [
+    ...past.map(state => branch.trail.includes(state)),
+    ...rows.map(other => other.branch === branch && other.at <= at),
+  ]);
+  return {
+    past,
+    tokens: new Tensor(
+      Int32Array.from(rows, row => row.token),
+      [1, rows.length],
+    ),
+    positions: new Tensor(
+      Int32Array.from(rows, row => row.branch.trail.length + row.at),
+    ),
+    mask: new Tensor(
+      Float32Array.from(visible, seen => (seen ? 0 : HIDDEN)),
+      [1, 1, rows.length, past.length + rows.length],
+    ),
+  };
+}
+
+function toSteps(
+  branches: Branch[],
+  { states, scores, choices }: InferenceSession.ReturnType,
+): Step[] {
+  const rowOf = (tensor: Tensor, row: number) => {
+    const width = tensor.dims.at(-1)!;
+    return tensor.data.slice(row * width, (row + 1) * width);
+  };
+  let row = -1;
+  return branches.map(({ trail, tokens }) => ({
+    trail: [
+      ...trail,
+      ...tokens.map(() => rowOf(states!, ++row) as Float32Array),
+    ],
+    choices: Array.from(
+      rowOf(scores!, row) as Float32Array,
+      (logProbability, rank) => ({
+        token: Number(rowOf(choices!, row)[rank]),
+        logProbability,
+      }),
+    ),
+  }));
 }
 
 export async function openNetwork(
   files: WhisperFiles,
   cpu: CpuShare,
 ): Promise<Network> {
-  const options = {
-    intraOpNumThreads: cpu.threads,
-    // Threads that spin on after a run would take the next engine's turn.
-    extra: { session: { force_spinning_stop: '1' } },
-  };
-  const encoder = await InferenceSession.create(
-    graphFile(files.graphs, 'encoder'),
-    options,
+  const open = (half: 'encoder' | 'decoder') =>
+    InferenceSession.create(graphFile(files.graphs, half), {
+      intraOpNumThreads: cpu.threads,
+      // Threads that spin on after a run would take the next engine's turn.
+      extra: { session: { force_spinning_stop: '1' } },
+    });
+  const encoder = await open('encoder');
+  const decoder = await open('decoder');
+
+  const config = readJson<WhisperConfig>(files.config);
+  const stateWidth = 2 * config.decoder_layers * config.d_model;
+  // Reused, since fresh pages cost more than the copy. Only those that get written take memory.
+  const room = new Float32Array(
+    CHOICES * config.max_target_positions * stateWidth,
   );
-  const decoder = await InferenceSession.create(
-    graphFile(files.graphs, 'decoder'),
-    options,
-  );
-  const heads = readJson<WhisperConfig>(files.config).d_model / HEAD_WIDTH;
-  const noPast = new Tensor(new Float32Array(), [1, heads, 0, HEAD_WIDTH]);
-  const pastAfter = (outputs: InferenceSession.ReturnType) =>
-    Object.fromEntries(
-      decoder.inputNames
-        .filter(name => name.startsWith('past.'))
-        .map(name => [name, outputs[`next.${name}`] ?? noPast]),
-    );
+  function joinStates(states: Float32Array[]) {
+    states.forEach((state, at) => room.set(state, at * stateWidth));
+    return new Tensor(room.subarray(0, states.length * stateWidth), [
+      1,
+      states.length,
+      stateWidth,
+    ]);
+  }
 
   return async (window, signal) => {
     const bias = new Tensor(window.bias);
@@ -76,39 +126,12 @@ export async function openNetwork(
       bias,
     };
     const audio = await cpu.turn(() => encoder.run(sound), signal);
-    let past = pastAfter({});
-    let pastLength = 0;
 
-    return async branches => {
-      const rows: Trail[] = [];
-      const lastRows = branches.map(({ trail, tokens }) => {
-        const slots = tokens.map(() => pastLength++);
-        rows.push(
-          ...slots.map((_, at) => trail.concat(slots.slice(0, at + 1))),
-        );
-        return rows.length - 1;
-      });
-      const inputs = {
-        ...audio,
-        ...past,
-        bias,
-        tokens: new Tensor(
-          'int32',
-          branches.flatMap(branch => branch.tokens),
-          [1, rows.length],
-        ),
-        positions: new Tensor(Int32Array.from(rows, row => row.length - 1)),
-        mask: maskOf(rows, pastLength),
-      };
-      const outputs = await cpu.turn(() => decoder.run(inputs), signal);
-      past = pastAfter(outputs);
-
-      const logits = outputs.logits!.data as Float32Array;
-      const width = logits.length / rows.length;
-      return lastRows.map(row => ({
-        trail: rows[row]!,
-        logits: logits.subarray(row * width, (row + 1) * width),
-      }));
+    return async (branches, bans) => {
+      const { past, ...text } = layOut(branches);
+      const inputs = { ...audio, ...text, bias, bans: new Tensor(bans) };
+      const step = () => decoder.run({ ...inputs, past: joinStates(past) });
+      return toSteps(branches, await cpu.turn(step, signal));
     };
   };
 }

@@ -1,6 +1,5 @@
-import { likeliest, logProbabilities } from './logits';
 import { repeatedTail } from './loops';
-import type { Branch, Decoder, Trail } from './network';
+import type { Branch, Decoder, Step, Trail } from './network';
 import type { Vocabulary } from './vocabulary';
 
 /** The decoder has 448 positions, and the prompt takes four. */
@@ -35,6 +34,13 @@ const confidenceOf = ({ score, tokens }: Candidate) => score / tokens.length;
 const endingOf = ({ tokens }: Candidate) =>
   tokens.slice(-REJOINED_TOKENS).join();
 
+const extend = ({ tokens, score }: Candidate, { trail, choices }: Step) =>
+  choices.map(({ token, logProbability }) => ({
+    tokens: [...tokens, token],
+    score: score + logProbability,
+    trail,
+  }));
+
 /** Keeps only real rivals of the best, so clear speech costs no more than a greedy search. */
 function prune(candidates: Candidate[], { width, margin }: SearchLimits) {
   const ranked = candidates.toSorted((a, b) => b.score - a.score);
@@ -49,35 +55,16 @@ function prune(candidates: Candidate[], { width, margin }: SearchLimits) {
 export async function search(
   decoder: Decoder,
   prompt: Branch,
-  { end, suppressed }: Pick<Vocabulary, 'end' | 'suppressed'>,
+  { end, textOrEnd }: Pick<Vocabulary, 'end' | 'textOrEnd'>,
   limits: SearchLimits,
 ): Promise<Reading> {
-  function extend(
-    { tokens, score }: Candidate,
-    trail: Trail,
-    logits: Float32Array,
-  ) {
-    for (const token of suppressed) {
-      logits[token] = -Infinity;
-    }
-    // The tokens after the end are languages, tasks and times.
-    const text = logits.subarray(0, end + 1);
-    const scoreOf = logProbabilities(text);
-    return likeliest(text, limits.width).map(token => ({
-      tokens: [...tokens, token],
-      score: score + scoreOf(token),
-      trail,
-    }));
-  }
-
   const ended: Candidate[] = [];
   let live: Candidate[] = [{ tokens: [], score: 0, trail: prompt.trail }];
-  let steps = await decoder([prompt]);
+  let branches = [prompt];
   for (;;) {
+    const steps = await decoder(branches, textOrEnd);
     const candidates = prune(
-      steps.flatMap(({ trail, logits }, at) =>
-        extend(live[at]!, trail, logits),
-      ),
+      live.flatMap((one, at) => extend(one, steps[at]!)),
       limits,
     );
     ended.push(...candidates.filter(one => one.tokens.at(-1) === end));
@@ -104,8 +91,9 @@ export async function search(
         outcome: looped ? 'looped' : 'overflowed',
       };
     }
-    steps = await decoder(
-      live.map(({ trail, tokens }) => ({ trail, tokens: tokens.slice(-1) })),
-    );
+    branches = live.map(({ trail, tokens }) => ({
+      trail,
+      tokens: tokens.slice(-1),
+    }));
   }
 }

@@ -9,7 +9,7 @@ import type { WhisperFiles } from './files';
 import { hubFiles, WHISPER_SMALL } from './models';
 
 /** Raise it whenever convert/ comes to write something else. */
-const GRAPHS_VERSION = 1;
+const GRAPHS_VERSION = 2;
 const ENTRY = new URL('./process.ts', import.meta.url);
 
 export const whisperSource = (

@@ -13,7 +13,7 @@ export function createTranscriber(
   listen: Listener,
   { languages, toText }: Vocabulary,
 ): Transcriber['transcribe'] {
-  // Each piece under way holds up to 100 MB, so requests take turns by the piece.
+  // Each piece under way holds over 50 MB, so requests take turns by the piece.
   const queue = new PQueue({ concurrency: 1 });
 
   return async (audio, { lang: hint, signal }) => {

@@ -1,6 +1,6 @@
 import { Tokenizer } from '@huggingface/tokenizers';
 import { codeOfLocale, type LanguageCode } from '@wayword/contract/languages';
-import { readJson, type WhisperFiles } from './files';
+import { readJson, type WhisperConfig, type WhisperFiles } from './files';
 
 interface GenerationConfig {
   decoder_start_token_id: number;
@@ -23,16 +23,27 @@ export function readVocabulary(files: WhisperFiles) {
       languages.set(code, token);
     }
   }
+  const end = config.eos_token_id;
+  const noSpeech = config.no_timestamps_token_id - 1;
+  const suppressed = new Set(config.suppress_tokens);
+  const openings = new Set([noSpeech, ...languages.values()]);
+  const { vocab_size } = readJson<WhisperConfig>(files.config);
+  const allowOnly = (allows: (token: number) => boolean) =>
+    new Float32Array(vocab_size).map((_, token) =>
+      allows(token) ? 0 : -Infinity,
+    );
+
   return {
     start: config.decoder_start_token_id,
-    end: config.eos_token_id,
-    noSpeech: config.no_timestamps_token_id - 1,
+    end,
+    noSpeech,
     /** Follows the language in a prompt. */
     task: [config.task_to_id.transcribe, config.no_timestamps_token_id],
     /** The languages that both Whisper and the app know. */
     languages,
-    /** The symbols of captions, such as brackets and musical notes. */
-    suppressed: config.suppress_tokens,
+    languageOrNoSpeech: allowOnly(token => openings.has(token)),
+    /** No markers, and none of the symbols of captions, such as musical notes. */
+    textOrEnd: allowOnly(token => token <= end && !suppressed.has(token)),
     /** A token may be part of a character, and a part on its own is dropped. */
     toText: (tokens: number[]) =>
       tokenizer

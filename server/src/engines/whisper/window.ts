@@ -1,8 +1,8 @@
 /** The encoder has a position for each 20 ms of a 30 s window. */
-export const POSITIONS = 1500;
+const POSITIONS = 1500;
 const SAMPLES_A_POSITION = 320;
-/** Half a second of true silence follows the sound. */
-const PAUSE_POSITIONS = 25;
+/** A fifth of a second of the padding stays whole. */
+const PAUSE_POSITIONS = 10;
 
 export interface Window {
   samples: Float32Array;
@@ -13,20 +13,16 @@ export interface Window {
 
 /**
  * Whisper was trained on sound padded with silence to 30 s, and loops when the
- * padding is simply left off. Neighbouring silent positions are nearly alike,
- * so `fill` of them stand for all, each weighing as much as those it replaces.
+ * padding is simply left off. Silent positions are much alike, so one in every
+ * `stride` is kept, and weighs as much in attention as all that it stands for.
  */
-export function toWindow(sound: Float32Array, fill: number): Window {
-  const heard = Math.ceil(sound.length / SAMPLES_A_POSITION) + PAUSE_POSITIONS;
-  const length = Math.min(POSITIONS, heard + fill);
-  const stride = (POSITIONS - heard) / (length - heard);
-  const samples = new Float32Array(length * SAMPLES_A_POSITION);
+export function toWindow(sound: Float32Array, stride: number): Window {
+  const whole = Math.ceil(sound.length / SAMPLES_A_POSITION) + PAUSE_POSITIONS;
+  const positions = Int32Array.from(Array(POSITIONS).keys()).filter(
+    position => position < whole || position % stride === 0,
+  );
+  const samples = new Float32Array(positions.length * SAMPLES_A_POSITION);
   samples.set(sound);
-  return {
-    samples,
-    positions: new Int32Array(length).map((_, index) =>
-      index < heard ? index : heard + (index - heard + 0.5) * stride,
-    ),
-    bias: new Float32Array(length).fill(Math.log(stride), heard),
-  };
+  const bias = new Float32Array(positions.length).fill(Math.log(stride), whole);
+  return { samples, positions, bias };
 }

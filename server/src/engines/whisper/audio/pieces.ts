@@ -8,7 +8,7 @@ const frames = (seconds: number) => Math.round(seconds * FRAMES_A_SECOND);
 const PIECE_SECONDS = 16;
 const PAUSE = frames(0.4);
 /** Kept around each sound, for the soft starts and ends of words. */
-const MARGIN = frames(0.4);
+const MARGIN = frames(+(process.env.MG ?? 0.3));
 /** Under one step of 16-bit sound. */
 const INAUDIBLE = 2 ** -15;
 /** The level that the loud frames are brought to. */

@@ -1,4 +1,4 @@
-const LOBES = 16;
+const LOBES = 10;
 /** Points in the table for each lobe. */
 const STEPS = 1024;
 

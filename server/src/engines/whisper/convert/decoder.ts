@@ -1,29 +1,37 @@
-import { HEAD_WIDTH, type WhisperConfig } from '../files';
-import type { Graph } from './graph';
+import { CHOICES, type WhisperConfig } from '../files';
+import type { Graph, Value } from './graph';
 import { layersOf } from './layers';
 import type { WeightReader } from './safetensors';
 
 /**
- * From new `tokens`, their `positions`, a `mask` of what each may attend to, the
- * encoder's `audio.*` and `bias`, and the keys and values of earlier tokens
- * (`past.*`), to the `logits` after each token and the longer past (`next.past.*`).
+ * Takes new `tokens` and their `positions`, the states of earlier ones (`past`),
+ * a `mask` of which sees which, and the encoder's `audio.*` and `bias`. For each
+ * new token it gives its keys and values in all layers (`states`), and the
+ * likeliest `choices` that `bans` leaves, with their log probabilities (`scores`).
  */
 export function writeDecoder(
   graph: Graph,
   read: WeightReader,
   config: WhisperConfig,
 ) {
-  const layers = layersOf(graph, read);
-  const heads = { num_heads: config.d_model / HEAD_WIDTH };
-  const pair = (name: string) =>
-    [0, 1].map(part => graph.input(`${name}.${part}`));
+  const layers = layersOf(graph, read, config);
   const tokens = graph.input('tokens', 'INT32');
   const mask = graph.input('mask');
-  const queries = graph.op('Reshape', [tokens, graph.integers(1, 1, -1, 1)]);
-  const bias = graph.op('Expand', [
-    graph.input('bias'),
-    graph.op('Shape', [queries]),
-  ]);
+  const rows = graph.op('Shape', [layers.reshape(tokens, 1, 1, -1, 1)]);
+  const bias = graph.op('Expand', [graph.input('bias'), rows]);
+  const past = graph.input('past');
+  const states: Value[] = [];
+
+  /** Adds keys or values to the new tokens' states, and puts the earlier tokens' before them. */
+  function withPast(value: Value) {
+    const start = (states.push(value) - 1) * config.d_model;
+    const slice = [start, start + config.d_model, -1].map(at =>
+      graph.integers(at),
+    );
+    return graph.op('Concat', [graph.op('Slice', [past, ...slice]), value], {
+      axis: 1,
+    });
+  }
 
   let x = layers.add(
     layers.embed(tokens, 'model.decoder.embed_tokens'),
@@ -34,39 +42,24 @@ export function writeDecoder(
   );
   for (let index = 0; index < config.decoder_layers; index++) {
     const layer = `model.decoder.layers.${index}`;
-    x = layers.attentionBlock(x, `${layer}.self_attn`, (normed, name) => {
-      const [attended, ...past] = graph.opWithOutputs(
-        3,
-        'MultiHeadAttention',
-        [
-          layers.query(normed, name),
-          ...layers.keyAndValue(normed, name),
-          '',
-          '',
-          mask,
-          ...pair(`past.${index}`),
-        ],
-        heads,
-      );
-      past.forEach((value, part) =>
-        graph.output(`next.past.${index}.${part}`, value),
-      );
-      return attended!;
-    });
-    x = layers.attentionBlock(x, `${layer}.encoder_attn`, (normed, name) =>
-      graph.op(
-        'MultiHeadAttention',
-        [layers.query(normed, name), ...pair(`audio.${index}`), '', '', bias],
-        heads,
-      ),
+    x = layers.attentionBlock(x, `${layer}.self_attn`, mask, (normed, name) =>
+      layers.keyAndValue(normed, name).map(withPast),
+    );
+    x = layers.attentionBlock(x, `${layer}.encoder_attn`, bias, () =>
+      [0, 1].map(part => graph.input(`audio.${index}.${part}`)),
     );
     x = layers.feedForwardBlock(x, layer);
   }
+  graph.output('states', graph.op('Concat', states, { axis: -1 }));
 
   x = layers.norm(x, 'model.decoder.layer_norm');
-  graph.output(
-    'logits',
-    layers.linear(x, 'model.decoder.embed_tokens', { biased: false }),
-  );
+  x = layers.linear(x, 'model.decoder.embed_tokens', { biased: false });
+  x = graph.op('LogSoftmax', [layers.add(x, graph.input('bans'))]);
+  const [scores, choices] = graph.opWithOutputs(2, 'TopK', [
+    x,
+    graph.integers(CHOICES),
+  ]);
+  graph.output('scores', scores!);
+  graph.output('choices', choices!, 'INT64');
   graph.save();
 }

@@ -15,7 +15,7 @@ export function writeEncoder(
   config: WhisperConfig,
   melFilters: number[][],
 ) {
-  const layers = layersOf(graph, read);
+  const layers = layersOf(graph, read, config, { evenRows: true });
   const heads = config.d_model / HEAD_WIDTH;
   const positions = graph.input('positions', 'INT32');
   const length = graph.op('Shape', [positions]);
@@ -31,36 +31,27 @@ export function writeEncoder(
     x = graph.op('Gelu', [x]);
   }
   x = layers.add(
-    graph.op('Transpose', [x], { perm: [0, 2, 1] }),
+    layers.transpose(x, 0, 2, 1),
     layers.embed(positions, 'model.encoder.embed_positions'),
   );
 
   for (let index = 0; index < config.encoder_layers; index++) {
     const layer = `model.encoder.layers.${index}`;
-    x = layers.attentionBlock(x, `${layer}.self_attn`, (normed, name) =>
-      graph.op(
-        'MultiHeadAttention',
-        [
-          layers.query(normed, name),
-          ...layers.keyAndValue(normed, name),
-          '',
-          '',
-          bias,
-        ],
-        { num_heads: heads },
-      ),
-    );
+    x = layers.attentionBlock(x, `${layer}.self_attn`, bias);
     x = layers.feedForwardBlock(x, layer);
   }
   x = layers.norm(x, 'model.encoder.layer_norm');
 
-  const byHead = graph.integers(1, -1, heads, HEAD_WIDTH);
   for (let index = 0; index < config.decoder_layers; index++) {
     layers
       .keyAndValue(x, `model.decoder.layers.${index}.encoder_attn`)
-      .map(value => graph.op('Reshape', [value, byHead]))
-      .map(value => graph.op('Transpose', [value], { perm: [0, 2, 1, 3] }))
-      .forEach((value, part) => graph.output(`audio.${index}.${part}`, value));
+      .forEach((value, part) => {
+        const byHead = layers.reshape(value, 1, -1, heads, HEAD_WIDTH);
+        graph.output(
+          `audio.${index}.${part}`,
+          layers.transpose(byHead, 0, 2, 1, 3),
+        );
+      });
   }
   graph.save();
 }

@@ -14,6 +14,12 @@ const FUSED = ['DynamicQuantizeMatMul', 'Gelu', 'MultiHeadAttention'];
 /** The name of a tensor in the graph. An empty one leaves an optional input out. */
 export type Value = string;
 type Attributes = Record<string, number | number[]>;
+type ElementType = keyof typeof DataType;
+
+const toValueInfo = (name: Value, type: ElementType) => ({
+  name,
+  type: { tensorType: { elemType: DataType[type] } },
+});
 
 const toAttributes = (attributes: Attributes) =>
   Object.entries(attributes).map(([name, value]) =>
@@ -32,23 +38,17 @@ export class Graph {
 
   constructor(private readonly file: string) {}
 
-  input(name: Value, type: 'FLOAT' | 'INT32' = 'FLOAT'): Value {
-    this.inputs.push({
-      name,
-      type: { tensorType: { elemType: DataType[type] } },
-    });
+  input(name: Value, type: ElementType = 'FLOAT'): Value {
+    this.inputs.push(toValueInfo(name, type));
     return name;
   }
 
-  output(name: Value, value: Value) {
+  output(name: Value, value: Value, type: ElementType = 'FLOAT') {
     this.nodes.push({ opType: 'Identity', input: [value], output: [name] });
-    this.outputs.push({
-      name,
-      type: { tensorType: { elemType: DataType.FLOAT } },
-    });
+    this.outputs.push(toValueInfo(name, type));
   }
 
-  op(opType: string, input: Value[], attributes: Attributes = {}): Value {
+  op(opType: string, input: Value[], attributes?: Attributes): Value {
     return this.opWithOutputs(1, opType, input, attributes)[0]!;
   }
 
@@ -56,7 +56,7 @@ export class Graph {
     count: number,
     opType: string,
     input: Value[],
-    attributes: Attributes,
+    attributes: Attributes = {},
   ): Value[] {
     const name = `${opType}.${this.nodes.length}`;
     const output = Array.from({ length: count }, (_, at) => `${name}.${at}`);

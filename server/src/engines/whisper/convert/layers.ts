@@ -1,3 +1,4 @@
+import { HEAD_WIDTH, type WhisperConfig } from '../files';
 import type { Graph, Value } from './graph';
 import type { WeightReader, Weights } from './safetensors';
 
@@ -9,37 +10,54 @@ function quantise({ shape: [outputs = 0, inputs = 0], values }: Weights) {
   const matrix = new Int8Array(values.length);
   const scales = new Float32Array(outputs).map((_, output) => {
     const row = values.subarray(output * inputs, (output + 1) * inputs);
-    const peak = row.reduce((most, x) => Math.max(most, Math.abs(x)), 0);
+    let peak = 0;
+    for (let input = 0; input < inputs; input++) {
+      peak = Math.max(peak, Math.abs(row[input]!));
+    }
     const scale = peak / LARGEST_WEIGHT;
-    row.forEach((weight, input) => {
-      matrix[input * outputs + output] = Math.round(weight / scale);
-    });
+    for (let input = 0; input < inputs; input++) {
+      matrix[input * outputs + output] = Math.round(row[input]! / scale);
+    }
     return scale;
   });
   return { matrix, scales, dims: [inputs, outputs] };
 }
 
-/** The parts that the encoder and the decoder share. Names are those of the model's tensors. */
-export function layersOf(graph: Graph, read: WeightReader) {
+/**
+ * The parts that the encoder and the decoder share, by the names of the model's tensors.
+ *
+ * An 8-bit product rounds all of its input on one scale. Where a few rows are
+ * far larger than the rest, `evenRows` halves the error that this makes.
+ */
+export function layersOf(
+  graph: Graph,
+  read: WeightReader,
+  config: WhisperConfig,
+  { evenRows = false } = {},
+) {
   function tensor(name: string) {
     const { values, shape } = read(name);
     return graph.weights(values, shape);
   }
 
   const add = (a: Value, b: Value) => graph.op('Add', [a, b]);
+  const reshape = (x: Value, ...shape: number[]) =>
+    graph.op('Reshape', [x, graph.integers(...shape)]);
+  const transpose = (x: Value, ...perm: number[]) =>
+    graph.op('Transpose', [x], { perm });
 
-  // The operator rounds all of its input on one scale, and a few rows are far
-  // larger than the rest. Evening the rows out first halves the error.
   function linear(x: Value, name: string, { biased = true } = {}) {
     const { matrix, scales, dims } = quantise(read(`${name}.weight`));
+    const weights = [graph.weights(matrix, dims), graph.weights(scales)];
+    const bias = biased ? tensor(`${name}.bias`) : '';
+    if (!evenRows) {
+      return graph.op('DynamicQuantizeMatMul', [x, ...weights, '', bias]);
+    }
     const peaks = graph.op('ReduceMax', [graph.op('Abs', [x])], { axes: [-1] });
-    const evened = graph.op('DynamicQuantizeMatMul', [
-      graph.op('Div', [x, peaks]),
-      graph.weights(matrix, dims),
-      graph.weights(scales),
-    ]);
-    const product = graph.op('Mul', [evened, peaks]);
-    return biased ? add(product, tensor(`${name}.bias`)) : product;
+    const evened = graph.op('Div', [x, peaks]);
+    const product = graph.op('DynamicQuantizeMatMul', [evened, ...weights]);
+    const restored = graph.op('Mul', [product, peaks]);
+    return bias ? add(restored, bias) : restored;
   }
 
   const weightAndBias = (name: string) => [
@@ -53,22 +71,26 @@ export function layersOf(graph: Graph, read: WeightReader) {
   const embed = (indices: Value, name: string) =>
     graph.op('Gather', [tensor(`${name}.weight`), indices]);
 
-  const query = (x: Value, name: string) => linear(x, `${name}.q_proj`);
-
   const keyAndValue = (x: Value, name: string) => [
     linear(x, `${name}.k_proj`, { biased: false }),
     linear(x, `${name}.v_proj`),
   ];
 
-  const attentionBlock = (
+  function attentionBlock(
     x: Value,
     name: string,
-    attend: (normed: Value, name: string) => Value,
-  ) =>
-    add(
-      x,
-      linear(attend(norm(x, `${name}_layer_norm`), name), `${name}.out_proj`),
+    bias: Value,
+    attended = keyAndValue,
+  ) {
+    const normed = norm(x, `${name}_layer_norm`);
+    const query = linear(normed, `${name}.q_proj`);
+    const mixed = graph.op(
+      'MultiHeadAttention',
+      [query, ...attended(normed, name), '', '', bias],
+      { num_heads: config.d_model / HEAD_WIDTH },
     );
+    return add(x, linear(mixed, `${name}.out_proj`));
+  }
 
   function feedForwardBlock(x: Value, layer: string) {
     const wide = linear(norm(x, `${layer}.final_layer_norm`), `${layer}.fc1`);
@@ -83,7 +105,8 @@ export function layersOf(graph: Graph, read: WeightReader) {
     keyAndValue,
     linear,
     norm,
-    query,
+    reshape,
+    transpose,
     weightAndBias,
   };
 }
