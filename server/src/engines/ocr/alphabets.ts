@@ -24,7 +24,7 @@ const mostlyMadeOf = (lookalikes: string) => (text: string) => {
   const alike = words.filter(word =>
     [...word].every(letter => lookalikes.includes(letter)),
   );
-  return alike.length > 0 && alike.length * 2 >= words.length;
+  return alike.join('').length * 2 > words.join('').length;
 };
 
 const VIETNAMESE_SYLLABLE =

@@ -26,6 +26,12 @@ export function shift(box: Box, by: Point): Box {
   return { ...box, x: box.x + x, y: box.y + y };
 }
 
+/** The stretch of a box between two places, given in its heights from its left edge. */
+export const partOf = (box: Box, start: number, end: number): Box => ({
+  ...shift(box, { x: ((start + end) * box.height - box.width) / 2, y: 0 }),
+  width: (end - start) * box.height,
+});
+
 export const cornersOf = (box: Box): Point[] =>
   [-0.5, 0.5].flatMap(u =>
     [-0.5, 0.5].map(v => shift(box, { x: u * box.width, y: v * box.height })),

@@ -1,11 +1,15 @@
-import type { Alphabet } from './alphabets';
+import { LATIN, type Alphabet } from './alphabets';
+import { partOf } from './box';
+import type { Scan } from './scan';
 import type { Reading, Word } from './types';
-import { confidenceOf, letterCount } from './words';
+import { confidenceOf, letterCount, qualityOf, SURE, textOf } from './words';
 
 const LATIN_OR_FIGURE = /^[!-~\u00a1-\u00ff€]+$/;
 /** How much more confident the main reader must be, since it sees only part of such a line. */
 const LEAD = 0.1;
 const CERTAIN = 0.99;
+/** In line heights, on each side of a word that is read alone. */
+const ROOM = 0.2;
 
 const liesWithin = ({ start, end }: Word, word: Word) =>
   Math.min(end, word.end) - Math.max(start, word.start) > (end - start) * 0.7;
@@ -13,11 +17,14 @@ const liesWithin = ({ start, end }: Word, word: Word) =>
 /** Most script readers know no Latin, so a name or a number among their words is taken from the main reader. */
 export function mend(
   reading: Reading,
-  main: Reading,
+  mainWords: Word[],
   alphabet: Alphabet,
 ): Reading {
+  if (alphabet.script === 'Latin') {
+    return reading;
+  }
   let { words } = reading;
-  for (const word of main.words) {
+  for (const word of mainWords) {
     const rivals = words.filter(other => liesWithin(other, word));
     const isOwnWord =
       letterCount(word.text) > 2 && !alphabet.passesFor?.(word.text);
@@ -31,4 +38,31 @@ export function mend(
     }
   }
   return { ...reading, words };
+}
+
+/** The main reader may pass over a whole line for its script, Latin words and all. Shown a word alone, it reads it. */
+export async function mendDoubtfulWords(
+  reading: Reading,
+  alphabet: Alphabet,
+  scan: Scan,
+) {
+  const doubtful = reading.words.filter(
+    ({ confidence, start, end }) => confidence < SURE && end - start > 1,
+  );
+  const alone = await scan.read(
+    doubtful.map(({ start, end }) => ({
+      box: partOf(reading.box, start - ROOM, end + ROOM),
+      alphabet: LATIN,
+    })),
+  );
+  const mainWords = doubtful.map((word, index) => ({
+    ...word,
+    text: textOf(alone[index]!.words),
+    confidence: qualityOf(alone[index]!),
+  }));
+  return mend(
+    reading,
+    mainWords.filter(word => word.confidence > 0.95),
+    alphabet,
+  );
 }

@@ -1,7 +1,7 @@
 import { chunk, maxBy, sortBy, sumBy, union, zip } from 'es-toolkit';
 import type { Alphabet } from './alphabets';
 import { lengthOf } from './box';
-import { mend } from './mend';
+import { mend, mendDoubtfulWords } from './mend';
 import type { Scan } from './scan';
 import type { Reading } from './types';
 import { LEGIBLE, qualityOf, SURE, textOf } from './words';
@@ -110,6 +110,9 @@ async function reread(entries: Entry[], alphabet: Alphabet, scan: Scan) {
   keepBetter(await attempt(doubtful, [alphabet], scan));
   const unsure = doubtful.filter(({ best }) => qualityOf(best) < SURE);
   keepBetter(await attempt(unsure, [alphabet], scan, CLOSER));
+  for (const entry of doubtful.filter(({ best, main }) => best !== main)) {
+    entry.best = await mendDoubtfulWords(entry.best, alphabet, scan);
+  }
 }
 
 function mayBeIn({ passesFor }: Alphabet, { main, best }: Entry) {
@@ -154,8 +157,7 @@ async function attempt(
   );
   return zip(tasks, await scan.read(tasks)).map(
     ([{ entry, alphabet }, own]) => {
-      const reading =
-        alphabet.script === 'Latin' ? own : mend(own, entry.main, alphabet);
+      const reading = mend(own, entry.main.words, alphabet);
       const letters = sumBy(reading.words, ({ text }) =>
         alphabet.letters.test(text)
           ? text.replace(/[^\p{L}\p{M}]/gu, '').length

@@ -14,6 +14,7 @@ const UNSPACED =
 const SENTENCE_END = /\p{Sentence_Terminal}["'’”»)」]*$/u;
 const ENDS_IN_FIGURE =
   /\p{N}[.,-]*\s?(\p{Sc}|\p{Lu}{2,3}|[円元원]|zł|Kč|kr|Ft|lei|руб|грн|บาท|đ)?$/u;
+const HYPHENATED = /\p{L}-$/u;
 const LIST_ITEM = /^([-–•·*※→>]|\p{N}{1,2}[.)、](?!\p{N}))/u;
 /** After these a hyphen stands for a whole word, as in "pre- and post-war". */
 const CONJUNCTION = /^(and|or|und|oder|och|og|eller)\s/;
@@ -35,27 +36,33 @@ function wasPushedDown(above: Placed, row: Placed, block: Placed[]) {
   return widthOf(above) + needed > Math.max(...block.map(widthOf)) * 0.85;
 }
 
+/** Whether the row, or full lines after it, lead to the end of a sentence. */
+function reachesStop(row: Placed, block: Placed[]): boolean {
+  const next = block[block.indexOf(row) + 1];
+  return (
+    SENTENCE_END.test(row.text) ||
+    (!!next && wasPushedDown(row, next, block) && reachesStop(next, block))
+  );
+}
+
 function continues(above: Placed, row: Placed, block: Placed[]) {
-  if (/\p{L}-$/u.test(above.text) && /^\p{L}/u.test(row.text)) {
+  if (HYPHENATED.test(above.text) && /^\p{L}/u.test(row.text)) {
     return true;
   }
   const isWide = widthOf(above) > heightOf(above) * PROSE_WIDTH;
+  const endsAsSentence = reachesStop(row, block);
+  const prices = block.filter(({ text }) => ENDS_IN_FIGURE.test(text));
   const isPriceList =
-    block.filter(({ text }) => ENDS_IN_FIGURE.test(text)).length * 3 >
-    block.length;
+    prices.length * 3 > block.length && (prices.length > 1 || !endsAsSentence);
   if (
     SENTENCE_END.test(above.text) ||
     /[:：]$/.test(above.text) ||
     LIST_ITEM.test(row.text) ||
-    (isPriceList &&
-      (ENDS_IN_FIGURE.test(above.text) || !/^\p{Ll}/u.test(row.text))) ||
+    (isPriceList && (prices.includes(above) || !/^\p{Ll}/u.test(row.text))) ||
     !wasPushedDown(above, row, block)
   ) {
     return false;
   }
-  const endsAsSentence = block
-    .slice(block.indexOf(row))
-    .some(({ text }) => SENTENCE_END.test(text));
   if (/^\P{L}*\p{Ll}/u.test(row.text)) {
     // A list may be all in lower case, but then its first item is too.
     return isWide || endsAsSentence || !/^\p{Ll}/u.test(block[0]!.text);
@@ -66,7 +73,7 @@ function continues(above: Placed, row: Placed, block: Placed[]) {
 }
 
 function joinWrapped(text: string, next: string) {
-  if (/\p{L}-$/u.test(text) && !CONJUNCTION.test(next)) {
+  if (HYPHENATED.test(text) && !CONJUNCTION.test(next)) {
     // A change of case marks a hyphen that belongs there, as in "Baden-Württemberg".
     const isBroken = /\p{Ll}-$/u.test(text) === /^\p{Ll}/u.test(next);
     return (isBroken ? text.slice(0, -1) : text) + next;
