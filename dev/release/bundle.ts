@@ -20,9 +20,10 @@ export function bundle(platform: string) {
       '--minify=false',
       '--entry-file=index.js',
       `--bundle-output=${file}`,
+      `--assets-dest=${path.dirname(file)}`,
       `--sourcemap-output=${file}.map`,
     ],
-    { cwd: ROOT },
+    { cwd: ROOT, stdio: ['ignore', 'ignore', 'inherit'] },
   );
   const map: { sources: string[] } = JSON.parse(
     readFileSync(`${file}.map`, 'utf8'),
