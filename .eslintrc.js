@@ -78,6 +78,7 @@ const NATIVE_ONLY = [
   'react-native-audio-api',
   'react-native-file-access',
   'react-native-image-picker',
+  'react-native-localize',
   'react-native-nitro-*',
   'react-native-tts',
   'react-native-vision-camera',
@@ -95,6 +96,8 @@ const HERMES_BANS = {
   'no-restricted-properties': [
     'error',
     { property: 'toSorted', message },
+    { property: 'throwIfAborted', message },
+    { object: 'AbortSignal', message },
     { object: 'Object', property: 'groupBy', message },
     { object: 'Map', property: 'groupBy', message },
     { object: 'Array', property: 'fromAsync', message },
