@@ -64,6 +64,18 @@ describe('a model server', () => {
     },
   );
 
+  it('gets a fresh connection for each request', async () => {
+    const sockets = new Set();
+    const { url } = await startModelServer(response => {
+      sockets.add(response.socket);
+      says('Hola')(response);
+    });
+    for (let request = 0; request < 4; request++) {
+      await ask(url);
+    }
+    expect(sockets.size).toBe(4);
+  });
+
   it('is not sent a prompt that it might cut', async () => {
     const { url, requests } = await startModelServer(says('Hola'));
     await expect(ask(url, { text: '駅'.repeat(1100) })).rejects.toMatchObject({

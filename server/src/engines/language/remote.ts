@@ -98,6 +98,8 @@ async function complete(
       method: 'POST',
       headers: {
         'content-type': 'application/json',
+        // llama.cpp offers to keep the connection, then drops it under the next request.
+        connection: 'close',
         ...(apiKey && { authorization: `Bearer ${apiKey}` }),
       },
       body: JSON.stringify(requestBody(model, generation)),
