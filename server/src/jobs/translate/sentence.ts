@@ -3,7 +3,6 @@ import { writesSpaces } from '@wayword/contract/scripts';
 import { gapIn } from '@wayword/contract/sentences';
 import type { TranslationTask } from '../../engines/types';
 import { cutAround, findLiterals, spansOf } from '../../text/literals';
-import { wordsOf } from '../../text/words';
 import {
   NOTHING_HIDDEN,
   NUMBERS_HIDDEN,
@@ -16,16 +15,9 @@ import type { Ask, Attempt, Way } from './attempt';
 import { checkTranslation } from './checks';
 import { FAULTS } from './checks/findings';
 import type { Fault } from './checks/findings';
-import { NAME_WORDS } from './checks/language';
 import { reword } from './wording';
 
-const OTHER_WAYS = [
-  NOTHING_HIDDEN,
-  NUMBERS_HIDDEN,
-  REPHRASED,
-  sampled(1, 0.7),
-  sampled(2, 0.7),
-];
+const SAMPLES = [sampled(1, 0.7), sampled(2, 0.7)];
 
 const CLAUSE_END = /[,;:،]\s|[，；：]|\s[–—-]\s/g;
 
@@ -35,10 +27,12 @@ export const isUsable = ({ finding }: Attempt) => !finding || finding.isDoubt;
 const best = (attempts: Attempt[]) =>
   attempts.find(({ finding }) => !finding) ?? attempts.find(isUsable);
 
-/** Leaves out the ways that would only repeat the first question. */
-function newWays(task: TranslationTask, ways: Way[]) {
+/** The other ways to word a task, less those that would repeat the first question. */
+function newWordings(task: TranslationTask) {
   const asked = (way: Way) => reword(task, way.steps).text;
-  return ways.filter(way => way.sampling || asked(way) !== asked(PLAIN));
+  return [NOTHING_HIDDEN, NUMBERS_HIDDEN, REPHRASED].filter(
+    way => asked(way) !== asked(PLAIN),
+  );
 }
 
 /** Where to cut a sentence so that the model can't make the same fault again. */
@@ -94,12 +88,11 @@ async function tryWays(ask: Ask, task: TranslationTask): Promise<Attempt> {
   if (!first.finding) {
     return first;
   }
-  // Pressed hard enough, a model would turn a right "Taxi" into something else.
-  const mayBeName =
-    first.finding.fault === 'untranslated' &&
-    first.finding.isDoubt &&
-    wordsOf(task.text).length <= NAME_WORDS;
-  const ways = newWays(task, mayBeName ? [REPHRASED] : OTHER_WAYS);
+  // Left to chance, a model would turn a right "Taxi" into something else.
+  const ways = [
+    ...newWordings(task),
+    ...(first.finding.isDoubt ? [] : SAMPLES),
+  ];
   const others = await Promise.all(ways.map(way => ask(task, way)));
   return best([first, ...others]) ?? first;
 }

@@ -29,7 +29,7 @@ export const checkScript: Check = (source, result) => {
 };
 
 /** Names, dishes and cognates run to about this many words, and may rightly stay as they are. */
-export const NAME_WORDS = 3;
+const NAME_WORDS = 3;
 
 const readsAs = (words: string[], expected: LanguageCode) =>
   detectLanguage(words.join(' '), [expected]);
