@@ -128,7 +128,7 @@ describe('cutting a recording into pieces', () => {
   });
 });
 
-it.each([1, 19])(
+it.each([1, 17])(
   'a window with a stride of %i weighs as much as 30 s',
   stride => {
     const { positions, bias } = toWindow(tone(2), stride);

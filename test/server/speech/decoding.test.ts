@@ -91,6 +91,13 @@ describe('the search', () => {
     const sound = joined(tone(7), silence(0.5), tone(7));
     expect((await transcribe({ next, sound })).text).toBe('half half');
   });
+
+  it('gives up on a short piece whose text never ends', async () => {
+    const next = said => ({ [`word${said.length}`]: 1 });
+    await expect(transcribe({ next })).rejects.toMatchObject({
+      code: 'bad_model_output',
+    });
+  });
 });
 
 describe('noise', () => {

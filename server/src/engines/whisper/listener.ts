@@ -6,13 +6,14 @@ import { search, type Reading } from './search';
 import type { Vocabulary } from './vocabulary';
 import { toWindow } from './window';
 
-const QUICK = { stride: 19, width: 3, margin: 2 };
+/** A piece is read with a thinned window and a narrow beam, and again with care if that loops. */
+const QUICK = { stride: 17, width: 3, margin: 2 };
 const CAREFUL = { stride: 1, width: CHOICES, margin: 4 };
 
 /** How likely Whisper must find it that nobody speaks, for a piece to be dropped. */
 const NO_SPEECH = {
   always: 0.7,
-  withUnsureText: 0.5,
+  withUnsureText: 0.55,
   /** The language that it takes noise for. */
   inNynorsk: 0.3,
 };

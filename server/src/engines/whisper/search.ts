@@ -41,7 +41,7 @@ const extend = ({ tokens, score }: Candidate, { trail, choices }: Step) =>
     trail,
   }));
 
-/** Keeps only real rivals of the best, so clear speech costs no more than a greedy search. */
+/** Keeps the best reading and its real rivals. */
 function prune(candidates: Candidate[], { width, margin }: SearchLimits) {
   const ranked = candidates.toSorted((a, b) => b.score - a.score);
   const endings = ranked.map(endingOf);
@@ -73,8 +73,7 @@ export async function search(
     const [leader] = live;
     const repeated = repeatedTail(leader?.tokens ?? []);
     const looped = repeated > limits.maxRepeated;
-    const stuck = looped || leader?.tokens.length === MAX_TOKENS;
-    if (!leader || ended.some(one => stuck || one.score > leader.score)) {
+    if (!leader || ended.some(one => looped || one.score > leader.score)) {
       const best = ended.reduce((a, b) =>
         confidenceOf(b) > confidenceOf(a) ? b : a,
       );
@@ -84,7 +83,7 @@ export async function search(
         outcome: 'ended',
       };
     }
-    if (stuck) {
+    if (looped || leader.tokens.length === MAX_TOKENS) {
       return {
         tokens: looped ? leader.tokens.slice(0, -repeated) : leader.tokens,
         confidence: confidenceOf(leader),

@@ -8,6 +8,18 @@ import { openWav } from './audio/wav';
 import type { Listener } from './listener';
 import type { Vocabulary } from './vocabulary';
 
+/** Even Georgian, at three tokens a letter, can't fill the decoder in less. */
+const FULLEST_SECONDS = 5;
+
+/** For a piece with more tokens than the decoder holds. */
+function split(piece: Float32Array) {
+  const seconds = piece.length / SAMPLE_RATE;
+  if (seconds < FULLEST_SECONDS) {
+    throw new ApiError('bad_model_output', 'The transcript would not end.');
+  }
+  return toPieces(piece, (seconds * 2) / 3);
+}
+
 /** Reads a whole recording, in the language that is given or that its first words are in. */
 export function createTranscriber(
   listen: Listener,
@@ -32,8 +44,7 @@ export function createTranscriber(
       const piece = pieces.shift()!;
       const reading = await queue.add(() => listen(piece, lang, signal));
       if (reading?.outcome === 'overflowed') {
-        // Scripts such as Georgian take three tokens a letter.
-        pieces.unshift(...toPieces(piece, (piece.length / SAMPLE_RATE) * 0.7));
+        pieces.unshift(...split(piece));
       } else if (reading) {
         tokens.push(...reading.tokens);
         lang = reading.lang;
