@@ -1,12 +1,14 @@
 import { FileRefusal, MEGABYTE, type FileFormat } from '../../text/fileText';
+import { excerpt } from '../../text/fit';
 import { numberLabel } from '../../text/labels';
 import type { CardContent } from '../../types/card';
 import type { LanguagePair } from '../../types/fields';
 import { cardForm, contentOf, frontKey } from '../content';
-import { languageIn, type Role } from './columnNames';
+import type { Role } from './columnNames';
 import { isOwnHeader, unguardFormula } from './exports';
+import { languageIn } from './languageNames';
 import { bodyOf, guessLayout, HEADER_DEPTH, type Layout } from './layout';
-import { plainText } from './markup';
+import { withGaps, withoutMarkup } from './markup';
 import { parseTable, type Table, type TableRow } from './table';
 
 export const MAX_ROWS = 50_000;
@@ -47,7 +49,7 @@ export const cardFileFormat = (usual: LanguagePair): FileFormat<CardFile> => ({
 /** Our own exports hold plain text, which must come back letter for letter. */
 function cleanerFor({ rows, directives }: Table) {
   if (!isOwnHeader(rows[0]?.cells)) {
-    return plainText;
+    return withoutMarkup;
   }
   return directives.has('columns') ? String : unguardFormula;
 }
@@ -59,10 +61,8 @@ function rowReader({ table, layout: { columns, pair } }: CardFile) {
     if (isUnclear) {
       return 'It has an extra separator, so its sides are unclear';
     }
-    const cell = (role: Role) => {
-      const text = cells[columns[role] ?? cells.length];
-      return text ? clean(text) : '';
-    };
+    const raw = (role: Role) => cells[columns[role] ?? cells.length] ?? '';
+    const cell = (role: Role) => raw(role) && clean(raw(role));
     const language = (role: keyof LanguagePair) =>
       cell(role) ? languageIn(cell(role)) : pair[role];
     const form = {
@@ -74,8 +74,14 @@ function rowReader({ table, layout: { columns, pair } }: CardFile) {
       frontReading: cell('frontReading'),
       backReading: cell('backReading'),
     };
+    // A cloze note needs no back: its answer is the text filled in.
+    if (!form.back && withGaps(raw('front')) !== raw('front')) {
+      form.back = form.front;
+      form.front = clean(withGaps(raw('front')));
+    }
     if (!form.sourceLang || !form.targetLang) {
-      return "Wayword doesn't have its language";
+      const name = cell(form.sourceLang ? 'targetLang' : 'sourceLang');
+      return `Wayword has no language called “${excerpt(name, 30)}”`;
     }
     const { data, error } = cardForm.safeParse(form);
     return data

@@ -1,9 +1,4 @@
 import { foldForSearch } from '@wayword/contract/fold';
-import {
-  codeOfLocale,
-  LANGUAGES,
-  type LanguageCode,
-} from '@wayword/contract/languages';
 import type { CardForm } from '../content';
 
 /** The part of a card that a column holds. */
@@ -33,29 +28,10 @@ const OTHER_HEADINGS: Record<Role, RegExp> = {
   backReading: /^backreading$/,
 };
 
-const keyOf = (name: string) => foldForSearch(name).replace(/[\s\p{P}]/gu, '');
+export const nameKey = (name: string) =>
+  foldForSearch(name).replace(/[\s\p{P}]/gu, '');
 
 export function roleNamed(heading: string) {
-  const key = keyOf(heading.replace(/\(.*\)/, ''));
+  const key = nameKey(heading.replace(/\(.*\)/, ''));
   return ROLES.find(role => OTHER_HEADINGS[role].test(key));
 }
-
-const LANGUAGE_NAMES = new Map<string, LanguageCode>([
-  ['chinese', 'zh'],
-  ['mandarin', 'zh'],
-  ['tagalog', 'tl'],
-  ['farsi', 'fa'],
-  ...LANGUAGES.flatMap(({ code, name, nativeName }) =>
-    [name, nativeName].map(each => [keyOf(each), code] as const),
-  ),
-]);
-
-/** By its English or its own name, also in "Portuguese (Brazil)" and "Myanmar (Burmese)". */
-export const languageNamed = (name: string) =>
-  [name, ...name.split('(')]
-    .map(part => LANGUAGE_NAMES.get(keyOf(part)))
-    .find(Boolean);
-
-/** Codes count only within a column of languages, since "no" and "de" are words too. */
-export const languageIn = (cell: string) =>
-  codeOfLocale(cell.trim()) ?? languageNamed(cell);

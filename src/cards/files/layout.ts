@@ -1,7 +1,8 @@
 import type { LanguagePair } from '../../types/fields';
 import { swapped } from '../decks';
-import { languageIn, languageNamed, roleNamed, type Role } from './columnNames';
-import { plainText } from './markup';
+import { roleNamed, type Role } from './columnNames';
+import { languageIn, languageNamed } from './languageNames';
+import { withoutMarkup } from './markup';
 import type { Table } from './table';
 
 type Columns = Partial<Record<Role, number>> & Record<'front' | 'back', number>;
@@ -56,7 +57,9 @@ export function sampleColumns({ rows, directives }: Table, fromIndex = 0) {
   const width = Math.max(0, ...sample.map(row => row.cells.length));
   return Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, index) => ({
     index,
-    texts: sample.map(row => plainText(row.cells[index] ?? '')).filter(Boolean),
+    texts: sample
+      .map(row => withoutMarkup(row.cells[index] ?? ''))
+      .filter(Boolean),
   })).filter(
     ({ index, texts }) => texts.length > 0 && !ankisOwn.includes(index),
   );

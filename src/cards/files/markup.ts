@@ -2,7 +2,7 @@ import { Parser } from 'htmlparser2';
 
 const SOUND = /\[(sound|\/?anki):[^\]]{0,500}\]/g;
 /** An innermost `{{c1::answer::hint}}`. */
-const CLOZE = /\{\{c[\d,]+::((?:(?!\{\{|\}\}|::)[^])*)(?:::[^{}]*)?\}\}/g;
+const CLOZE = /\{\{c[\d,]+::((?:(?!\{\{|\}\}|::)[^])*)(?:::([^{}]*))?\}\}/g;
 
 const BLOCKS = 'br|div|p|li|tr|hr|h[1-6]';
 const BLOCK = new RegExp(`^(${BLOCKS})$`);
@@ -30,14 +30,21 @@ function textOfHtml(html: string) {
   return text;
 }
 
-function fillClozes(text: string): string {
-  const filled = text.replace(CLOZE, '$1');
-  return filled === text ? text : fillClozes(filled);
+function replaceClozes(
+  text: string,
+  by: (answer: string, hint?: string) => string,
+): string {
+  const next = text.replace(CLOZE, (_, answer, hint) => by(answer, hint));
+  return next === text ? text : replaceClozes(next, by);
 }
 
+/** A cell as Anki asks it, with a gap or its hint for each cloze. */
+export const withGaps = (cell: string) =>
+  replaceClozes(cell, (_, hint) => `[${hint || '…'}]`);
+
 /** A cell as plain text: no HTML, sound or cloze marks, and no spare white space. */
-export function plainText(cell: string) {
-  const text = fillClozes(cell).replace(SOUND, '');
+export function withoutMarkup(cell: string) {
+  const text = replaceClozes(cell, answer => answer).replace(SOUND, '');
   return (HTML.test(text) ? textOfHtml(text) : text)
     .replace(/\s+/g, gap => (gap.includes('\n') ? '\n' : ' '))
     .trim()

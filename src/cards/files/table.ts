@@ -17,39 +17,37 @@ export interface Table {
   directives: Map<string, string>;
 }
 
+/** The lines at the top that start with #. They are cards unless Anki's own are among them. */
+const PREAMBLE = /^(?:\n*#.*\n){1,100}/;
 const DIRECTIVE =
-  /^\n*#(separator|html|tags|columns|notetype|deck|if matches|\w+ column):(.*)\n/i;
-/** Round a list that was copied from a chat. */
-const CODE_FENCE = /^```\w*$/gm;
+  /^#(separator|html|tags|columns|notetype|deck|\w+ column):(.*)/gim;
+/** In a list that was copied from a chat: a code fence, or the rule under a table's header. */
+const MARKDOWN_LINE = /^(```\w*|\|[-:| ]+\|)$/gm;
 const EXCEL_HINT = /^sep=(.)\n/i;
 
 function splitPreamble(text: string) {
-  const directives = new Map<string, string>();
   const whole = text.replace(EXCEL_HINT, '#separator:$1\n');
-  let body = whole;
-  for (let line; (line = DIRECTIVE.exec(body));) {
-    const [matched, name = '', value = ''] = line;
-    directives.set(name.toLowerCase(), value);
-    body = body.slice(matched.length);
-  }
+  const lines = [...(PREAMBLE.exec(whole)?.[0] ?? '').matchAll(DIRECTIVE)];
+  const directives = new Map(
+    lines.map(([, name = '', value = '']) => [name.toLowerCase(), value]),
+  );
   // The lines stay, so that rows keep their numbers; the last one holds the header, if there is one.
-  const blanks = whole.slice(0, whole.length - body.length).replace(/.+/g, '');
-  const header = directives.get('columns') ?? '';
+  const blank = (preamble: string) =>
+    `${preamble.replace(/.+|\n$/g, '')}${directives.get('columns') ?? ''}\n`;
   return {
     directives,
-    body: blanks.replace(/\n$/, () => `${header}\n`) + body,
+    body: directives.size > 0 ? whole.replace(PREAMBLE, blank) : whole,
   };
 }
 
-/** Quizlet can put a whole set on one line, with semicolons between the cards. */
+/** Quizlet can put a whole set on one line, with semicolons or the user's own marks between the cards. */
 function breakSingleLine(body: string) {
-  const cards = body.trim().includes('\n')
-    ? []
-    : body.split(';').filter(card => card.trim());
-  return cards.length > 1 &&
-    cards.every(card => /^[^"]+(\t|,\S)[^"]*$/.test(card))
-    ? cards.join('\n')
-    : body;
+  const isCard = (text: string) => /^[^"]+(\t|,\S| - |\|)[^"]*$/.test(text);
+  const ways = body.trim().includes('\n') ? [] : [/\|+|[#*~/]{2,}/, /;+/];
+  const cards = ways
+    .map(mark => body.split(mark).filter(card => card.trim()))
+    .find(pieces => pieces.length > 1 && pieces.every(isCard));
+  return cards?.join('\n') ?? body;
 }
 
 /** People type a space before an opening quote, which by the standard makes it plain text. */
@@ -128,7 +126,7 @@ function evenOut(rows: TableRow[], separator: string): TableRow[] {
 /** Reads no further than one row past `maxRows`. */
 export function parseTable(text: string, maxRows: number): Table {
   const { directives, body: lines } = splitPreamble(
-    text.replace(/\r\r?\n|\r/g, '\n').replace(CODE_FENCE, ''),
+    text.replace(/\r\r?\n|\r/g, '\n').replace(MARKDOWN_LINE, ''),
   );
   const named = separatorNamed(directives.get('separator') ?? '');
   const body = named ? lines : breakSingleLine(lines);

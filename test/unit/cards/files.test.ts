@@ -26,6 +26,19 @@ test.each([
     'front;back\r\nniño;child\r\n"sí, claro";"yes; sure"\r\n',
   ],
   ['dashes', 'niño - child\nsí, claro - yes; sure'],
+  ...[' – ', '=', ': ', '::', ' -> ', '##'].map(mark => [
+    `"${mark}" between the sides`,
+    `niño${mark}child\nsí, claro${mark}yes; sure`,
+  ]),
+  ['its own mark between the cards', 'niño\tchild||sí, claro\tyes; sure||'],
+  [
+    'a Markdown table',
+    '| Term | Meaning |\n|---|:-:|\n| niño | child |\n| sí, claro | yes; sure |',
+  ],
+  [
+    "Anki's comments and rarer headers",
+    '# Week 3; revised\n#separator:Semicolon\n#if matches:keep both\n#match scope:notetype\n#columns:Front;Back\nniño;child\nsí, claro;"yes; sure"',
+  ],
   ['a byte-order mark', '\uFEFFfront,back\nniño,child\n"sí, claro",yes; sure'],
   [
     'empty rows and columns',
@@ -77,6 +90,12 @@ test.each([
   ]);
 });
 
+test('a cloze note with no back asks for its gaps', () => {
+  expect(
+    sidesIn('#separator:tab\n{{c1::Hace}} {{c2::frío::cold}} hoy\t'),
+  ).toEqual([['[…] [cold] hoy', 'Hace frío hoy']]);
+});
+
 test("Quizlet's semicolons between cards are rows", () => {
   expect(sidesIn('pan,bread;sal,salt;')).toEqual([
     ['pan', 'bread'],
@@ -89,6 +108,11 @@ test.each([
     'English,French,cat,chat\nGerman,Chinese (Traditional),Hund,狗',
     ['en fr', 'de zh-Hant'],
   ],
+  [
+    'Englisch,Deutsch,dog,Hund\nChinesisch (traditionell),Französisch,貓,chat',
+    ['en de', 'zh-Hant fr'],
+  ],
+  ['英語,日本語,dog,犬', ['en ja']],
   ['Deutsch;french\nHund;chien', ['de fr']],
   ['Spanish,Meaning\nperro,dog', ['es en']],
   ['English,Elvish,cat,miog\nEnglish,Elvish,dog,hû', ['en es', 'en es']],
@@ -130,6 +154,7 @@ test.each([
     'cat\ndog\nyes, please\nsalt\nsun',
     /No cards found/,
   ],
+  ['a separator that words hold too', 'a-b\nc-d\ne-f, g', /No cards found/],
   ['nothing', '', /No cards found/],
   ['only a header', 'front,back\n', /only a header/],
   ['too many rows', 'a\tb\n'.repeat(50_001), /over 50,000 rows/],
