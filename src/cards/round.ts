@@ -1,12 +1,12 @@
 import type { Card } from '../types/card';
+import { earliestFirst } from '../types/fields';
 import { sample } from './sample';
 import { dueCards, isNew } from './schedule';
 
 const ROUND_SIZE = 20;
 
 const reviewsThenLongestDue = (a: Card, b: Card) =>
-  Number(isNew(a)) - Number(isNew(b)) ||
-  Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt);
+  Number(isNew(a)) - Number(isNew(b)) || earliestFirst('dueAt')(a, b);
 
 /** The cards to study next. With none due, it is free practice, which reschedules nothing. */
 export function planRound(cards: Card[], now: Date, random: () => number) {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { describeFailure } from '../store/backend';
+import { describeFailure } from '../store/failures';
 import { useAppDispatch } from '../store/hooks';
 import type { Toast } from '../store/slices/toast';
 import type { AppThunk } from '../store/types';

@@ -1,5 +1,5 @@
 import { useSheets } from '../components/ui';
-import { findDuplicate, saveCard, updateDuplicate } from '../store/cards';
+import { saveUnlessDuplicate, updateDuplicate } from '../store/cards';
 import { useAppDispatch } from '../store/hooks';
 import type { CardContent } from '../types/card';
 
@@ -17,9 +17,8 @@ export function useSaveCard() {
   const dispatch = useAppDispatch();
   const sheets = useSheets();
   return async (content: CardContent, id?: string) => {
-    const duplicate = await dispatch(findDuplicate(content, id));
+    const duplicate = await dispatch(saveUnlessDuplicate(content, id));
     if (!duplicate) {
-      dispatch(saveCard(content, id));
       return true;
     }
     const isAgreed = await sheets.confirm({

@@ -1,14 +1,24 @@
 import type { LanguageCode } from '@wayword/contract/languages';
 import { findOwnWords } from '@wayword/contract/ownWords';
+import { writesSpaces } from '@wayword/contract/scripts';
 import { dueCards, isNew } from '../cards/schedule';
+import { SPACED_WORD } from '../translate/phrases';
 import type { Card } from '../types/card';
 import { earliestFirst, latestFirst } from '../types/fields';
 import type { Passage } from '../types/passage';
 
 /** More would crowd a passage of 80 to 150 words. */
 const MOST_WORDS = 8;
+
 /** Up to three words and no sentence: a whole phrase can't be worked into a story. */
-const SHORT_TERM = /^(?=.{1,30}$)[\p{L}\p{M}'’-]+( [\p{L}\p{M}'’-]+){0,2}$/u;
+function isShortTerm(text: string, lang: LanguageCode) {
+  const words = text.split(' ');
+  return (
+    text.length <= (writesSpaces(lang) ? 30 : 10) &&
+    words.length <= 3 &&
+    words.every(word => SPACED_WORD.test(word))
+  );
+}
 
 /** The cards with a side in `lang`, as that side and its meaning. */
 export const termsIn = (cards: readonly Card[], lang: LanguageCode) =>
@@ -31,7 +41,7 @@ export function wordsToPractise(
   const recent = [...cards].sort(latestFirst('createdAt'));
   const words = termsIn([...due, ...recent], lang)
     .map(term => term.word)
-    .filter(word => SHORT_TERM.test(word));
+    .filter(word => isShortTerm(word, lang));
   return [...new Set(words)].slice(0, MOST_WORDS);
 }
 

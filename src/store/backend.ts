@@ -1,5 +1,4 @@
 import type { CallContext } from '@wayword/contract/stream';
-import { NEEDS_CONNECTION } from '../constants/messages';
 import { BackendError } from '../services/backend/BackendError';
 import { callWithTimeout } from '../services/backend/callWithTimeout';
 import type {
@@ -8,7 +7,6 @@ import type {
   Route,
   Server,
 } from '../services/backend/types';
-import { showToast, type Toast } from './slices/toast';
 import type { AppThunk } from './types';
 
 export const currentServer =
@@ -40,28 +38,4 @@ export const callBackend =
       );
     }
     return callWithTimeout(backend, route, request, { ...context, server });
-  };
-
-export function describeFailure(error: unknown): Toast {
-  const failure = error instanceof BackendError ? error : undefined;
-  switch (failure?.code) {
-    case 'offline':
-      return { message: NEEDS_CONNECTION };
-    case 'daily_limit':
-      return { message: 'Daily translation limit reached' };
-    default:
-      return {
-        message: 'Service busy, try again',
-        detail: failure?.message || undefined,
-      };
-  }
-}
-
-/** Toasts a failed call, unless the app itself cancelled it. */
-export const reportFailure =
-  (error: unknown): AppThunk =>
-  dispatch => {
-    if (!(error instanceof BackendError && error.code === 'cancelled')) {
-      dispatch(showToast(describeFailure(error)));
-    }
   };

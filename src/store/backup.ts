@@ -7,6 +7,7 @@ import { datedName, saveFile } from './files';
 import { loadRecords, saveRecords, selectTable } from './records';
 import { changeSettings } from './settings';
 import { showToast } from './slices/toast';
+import { clearOutcome } from './translation';
 import type { AppThunk, RootState } from './types';
 
 const selectAllRecords = (state: RootState): RecordLists =>
@@ -46,6 +47,10 @@ export const restore =
       (await dispatch(saveRecords({ put }))) &&
       (!withSettings || (await dispatch(changeSettings(backup.settings))));
     dispatch(failAbandonedMessages());
+    if (withSettings) {
+      // The pair above it may have changed.
+      dispatch(clearOutcome('translate'));
+    }
     if (isSaved) {
       const { length } = Object.values(put).flat();
       const detail = length

@@ -2,10 +2,11 @@ import { toAnkiText, toCsv } from '../cards/files/exports';
 import { firstSchedule, knownSchedule } from '../cards/schedule';
 import { countLabel } from '../text/labels';
 import type { Card, CardContent } from '../types/card';
+import { earliestFirst } from '../types/fields';
 import { selectCard } from './cards';
 import { datedName, saveFile } from './files';
-import { newestFirst, newRecord, saveRecords, saveWithUndo } from './records';
-import { importNoted } from './slices/study';
+import { newRecord, saveRecords, saveWithUndo } from './records';
+import { importNoted } from './slices/lastImport';
 import { showToast } from './slices/toast';
 import type { AppThunk, RootState } from './types';
 
@@ -57,10 +58,10 @@ export const importCards =
   };
 
 export const selectCanUndoImport = (state: RootState) =>
-  state.study.importedIds.some(id => selectCard(state, id));
+  state.lastImport.some(id => selectCard(state, id));
 
 export const undoImport = (): AppThunk => (dispatch, getState) => {
-  const cards = getState().study.importedIds;
+  const cards = getState().lastImport;
   dispatch(saveWithUndo('Imported cards removed', { remove: { cards } }));
 };
 
@@ -71,7 +72,7 @@ const EXPORTS = {
 
 export function exportCards(cards: Card[], format: keyof typeof EXPORTS) {
   const { extension, mimeType, write } = EXPORTS[format];
-  const text = write([...cards].sort(newestFirst).reverse());
+  const text = write([...cards].sort(earliestFirst('createdAt')));
   return saveFile(
     { name: datedName('cards', extension), mimeType, text },
     `${countLabel(cards.length, 'card')} exported`,

@@ -11,27 +11,27 @@ export const selectCard = (state: RootState, id: string) =>
 export const selectDeck = (state: RootState, deckId: string | undefined) =>
   inDeck([...selectTable(state, 'cards').values()], deckId);
 
-/** The card, other than `ownId`, that already has this front. */
-export const findDuplicate =
-  (content: CardContent, ownId?: string): AppThunk<Promise<Card | undefined>> =>
-  async (dispatch, getState) => {
-    await dispatch(loadRecords('cards'));
-    const key = frontKey(content);
-    return selectDeck(getState(), deckIdOf(content)).find(
-      card => card.id !== ownId && frontKey(card) === key,
-    );
-  };
-
 const rewritten = (card: Card, content: CardContent): Card => ({
   ...card,
   ...content,
   updatedAt: new Date().toISOString(),
 });
 
-/** Adds a card, or rewrites the card `id` and keeps its schedule. */
-export const saveCard =
-  (content: CardContent, id?: string): AppThunk =>
-  (dispatch, getState) => {
+/**
+ * Adds a card, or rewrites the card `id` and keeps its schedule. If another
+ * card has that front, it saves nothing and gives that card.
+ */
+export const saveUnlessDuplicate =
+  (content: CardContent, id?: string): AppThunk<Promise<Card | undefined>> =>
+  async (dispatch, getState) => {
+    await dispatch(loadRecords('cards'));
+    const key = frontKey(content);
+    const duplicate = selectDeck(getState(), deckIdOf(content)).find(
+      other => other.id !== id && frontKey(other) === key,
+    );
+    if (duplicate) {
+      return duplicate;
+    }
     const old = id ? selectCard(getState(), id) : undefined;
     const card = old
       ? rewritten(old, content)

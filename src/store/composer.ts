@@ -7,7 +7,13 @@ import { limitText } from './limitText';
 import { changeSettings } from './settings';
 import { draftChanged, outcomeChanged } from './slices/translate';
 import { clearOutcome, runTranslation } from './translation';
-import type { AppThunk } from './types';
+import type { AppThunk, RootState } from './types';
+
+type Pair = Pick<Settings, 'source' | 'target'>;
+
+/** The typed text that would be lost if something took its place. */
+export const selectUntranslatedDraft = ({ translate }: RootState) =>
+  translate.outcomes.translate?.status === 'done' ? '' : translate.draft;
 
 /** A result always belongs to the text above it, so an edit takes it away. */
 export const editDraft =
@@ -25,8 +31,7 @@ export const editDraft =
 export const addToDraft =
   (text: string): AppThunk =>
   (dispatch, getState) => {
-    const { draft, outcomes } = getState().translate;
-    const kept = outcomes.translate?.status === 'done' ? '' : draft;
+    const kept = selectUntranslatedDraft(getState());
     dispatch(editDraft(/\S$/.test(kept) ? `${kept} ${text}` : kept + text));
   };
 
@@ -52,20 +57,29 @@ export const translateDraft =
     );
   };
 
-/** A result on screen is translated again for the new pair. */
-export const choosePair =
-  (pair: Partial<Pick<Settings, 'source' | 'target'>>): AppThunk =>
-  (dispatch, getState) => {
-    const outcome = getState().translate.outcomes.translate;
+/** A result always belongs to the pair above it, so this takes it away. */
+export const setPair =
+  (pair: Pair): AppThunk =>
+  dispatch => {
     dispatch(changeSettings(pair));
+    dispatch(clearOutcome('translate'));
+  };
+
+/** A result on screen is translated again for a new pair. */
+export const choosePair =
+  (choice: Partial<Pair>): AppThunk =>
+  (dispatch, getState) => {
+    const { settings, translate } = getState();
+    const { source, target } = { ...settings, ...choice };
+    if (source === settings.source && target === settings.target) {
+      return;
+    }
+    const outcome = translate.outcomes.translate;
+    dispatch(setPair({ source, target }));
     if (outcome) {
-      dispatch(
-        translateDraft(
-          outcome.status === 'done'
-            ? outcome.result.origin
-            : outcome.job.origin,
-        ),
-      );
+      const { origin } =
+        outcome.status === 'done' ? outcome.result : outcome.job;
+      dispatch(translateDraft(origin));
     }
   };
 
@@ -75,18 +89,9 @@ export const changeDefaults =
     change: Partial<Pick<Settings, 'defaultSource' | 'defaultTarget'>>,
   ): AppThunk =>
   (dispatch, getState) => {
-    const { defaultSource, defaultTarget } = {
-      ...getState().settings,
-      ...change,
-    };
-    dispatch(
-      changeSettings({
-        ...change,
-        source: defaultSource,
-        target: defaultTarget,
-      }),
-    );
-    dispatch(clearOutcome('translate'));
+    dispatch(changeSettings(change));
+    const { defaultSource, defaultTarget } = getState().settings;
+    dispatch(setPair({ source: defaultSource, target: defaultTarget }));
   };
 
 /** With a result, the translation becomes the input. */
@@ -96,15 +101,11 @@ export const swapPair = (): AppThunk => (dispatch, getState) => {
     return;
   }
   const outcome = translate.outcomes.translate;
-  dispatch(
-    changeSettings({ source: settings.target, target: settings.source }),
-  );
-  dispatch(clearOutcome('translate'));
+  dispatch(setPair({ source: settings.target, target: settings.source }));
   if (outcome?.status === 'done') {
+    const { translatedText } = outcome.result;
     dispatch(
-      draftChanged(
-        dispatch(limitText('', outcome.result.translatedText, LIMITS.text)),
-      ),
+      draftChanged(dispatch(limitText('', translatedText, LIMITS.text))),
     );
   }
 };
@@ -113,10 +114,7 @@ export const swapPair = (): AppThunk => (dispatch, getState) => {
 export const reopenTranslation =
   (result: Translation): AppThunk =>
   dispatch => {
-    dispatch(clearOutcome('translate'));
-    dispatch(
-      changeSettings({ source: result.sourceLang, target: result.targetLang }),
-    );
+    dispatch(setPair({ source: result.sourceLang, target: result.targetLang }));
     dispatch(draftChanged(result.sourceText));
     dispatch(
       outcomeChanged({

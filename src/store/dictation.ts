@@ -5,13 +5,13 @@ import {
 } from '@wayword/contract/languages';
 import { LIMITS } from '@wayword/contract/limits';
 import { SAME_LANGUAGE } from '../constants/messages';
-import { BackendError } from '../services/backend/BackendError';
 import type { Requests } from '../services/backend/types';
 import { discardAfter } from '../services/discardAfter';
 import { listen } from '../services/listen';
 import { listeningLocale } from '../speech/locale';
-import { callBackend, reportFailure } from './backend';
+import { callBackend } from './backend';
 import { addToDraft, translateDraft } from './composer';
+import { reportFailure } from './failures';
 import { noteLanguagesUsed } from './settings';
 import {
   dictationChanged,
@@ -22,7 +22,6 @@ import {
 } from './slices/dictation';
 import { hideToast, showToast } from './slices/toast';
 import { AUDIO_TASK } from './speech';
-import { clearOutcome } from './translation';
 import type { AppThunk, RootState } from './types';
 
 /** Cancelling this drops what was heard; cancelling `AUDIO_TASK` only stops the listening. */
@@ -129,10 +128,8 @@ export const dictate =
       }
       dispatch(showToast(NOTHING_HEARD));
     } catch (error) {
-      if (error instanceof BackendError) {
-        dispatch(reportFailure(error));
-      } else if (!signal.aborted) {
-        dispatch(showToast(NO_MICROPHONE));
+      if (!signal.aborted) {
+        dispatch(reportFailure(error, NO_MICROPHONE));
       }
     } finally {
       dispatch(dictationEnded());
@@ -162,14 +159,10 @@ export const cancelDictation =
 /** The Mic on Translate: fills the box, and translates. */
 export const dictateDraft =
   (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-    const { settings, translate } = getState();
+    const { settings } = getState();
     if (settings.source === settings.target) {
       dispatch(showToast({ message: SAME_LANGUAGE }));
       return;
-    }
-    // Its result could be spoken, which would cut the user off.
-    if (translate.outcomes.translate?.status === 'running') {
-      dispatch(clearOutcome('translate'));
     }
     const text = await dispatch(dictate('composer', settings.source));
     if (text) {

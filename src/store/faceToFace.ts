@@ -2,10 +2,9 @@ import { createSelector, nanoid } from '@reduxjs/toolkit';
 import { AUTO, type LanguageCode } from '@wayword/contract/languages';
 import { LIMITS } from '@wayword/contract/limits';
 import type { Origin } from '../types/translation';
-import { reportFailure } from './backend';
-import { choosePair } from './composer';
+import { setPair } from './composer';
 import { dictate } from './dictation';
-import { recordTranslation } from './history';
+import { reportFailure } from './failures';
 import { limitText } from './limitText';
 import { selectOtherLanguage } from './settings';
 import {
@@ -16,8 +15,8 @@ import {
   type Side,
   type Turn,
 } from './slices/faceToFace';
-import { speak, stopSpeaking } from './speech';
-import { translateText } from './translation';
+import { selectHasVoice, speakUnprompted, stopSpeaking } from './speech';
+import { translateAndRecord } from './translation';
 import type { AppThunk, RootState } from './types';
 
 const TURN_TASK = 'faceToFace';
@@ -46,9 +45,9 @@ export const selectCanTakeTurn = ({
   faceToFace.turns.every(turn => turn.status !== 'translating');
 
 /** The latest translation, if the phone has no voice to speak it. */
-export function selectUnspokenTranslation({ faceToFace, status }: RootState) {
-  const turn = faceToFace.turns.at(-1);
-  return turn?.status === 'done' && !status.voices[turn.targetLang]
+export function selectUnspokenTranslation(state: RootState) {
+  const turn = state.faceToFace.turns.at(-1);
+  return turn?.status === 'done' && !selectHasVoice(state, turn.targetLang)
     ? turn.translatedText
     : undefined;
 }
@@ -62,33 +61,28 @@ export const chooseSideLanguage =
       languages[ACROSS[side]] = languages[side];
     }
     languages[side] = lang;
-    dispatch(choosePair({ source: languages.near, target: languages.far }));
+    dispatch(setPair({ source: languages.near, target: languages.far }));
   };
 
 /** Translates a new or failed turn, then records and speaks it. */
 export const translateTurn =
   (turn: Turn): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { tasks }) => {
+  async (dispatch, _, { tasks }) => {
     const signal = tasks.begin(TURN_TASK);
     const show = (status: Turn['status'], translatedText = '') =>
       dispatch(turnChanged({ ...turn, status, translatedText }));
     const { sourceText: text, sourceLang: source, targetLang: target } = turn;
     show('translating');
     try {
-      const phrase = await dispatch(
-        translateText(
-          { text, source, target },
+      const result = await dispatch(
+        translateAndRecord(
+          { text, source, target, origin: turn.origin },
           { signal, onProgress: soFar => show('translating', soFar.text) },
         ),
       );
-      if (phrase) {
-        await dispatch(recordTranslation(phrase, turn.origin));
-      }
-      const translatedText = phrase?.translatedText ?? text;
+      const translatedText = result?.translatedText ?? text;
       show('done', translatedText);
-      if (!signal.aborted && getState().status.isForeground) {
-        dispatch(speak(translatedText, target));
-      }
+      dispatch(speakUnprompted(translatedText, target));
     } catch (error) {
       show('failed');
       dispatch(reportFailure(error));

@@ -3,7 +3,6 @@ import { searchIndexer } from '../text/search';
 import { isRepeat, takeOffList, type SavedList } from '../translate/history';
 import type { Origin, Phrase, Translation } from '../types/translation';
 import {
-  loadRecords,
   newestFirst,
   newRecord,
   saveRecords,
@@ -53,13 +52,8 @@ export function selectLatestForeignText(state: RootState) {
 
 /** Makes a fresh result into a record, and keeps it if History is on. */
 export const recordTranslation =
-  (
-    phrase: Phrase,
-    origin: Origin,
-    replaces?: string,
-  ): AppThunk<Promise<Translation>> =>
-  async (dispatch, getState) => {
-    await dispatch(loadRecords('translations'));
+  (phrase: Phrase, origin: Origin, replaces?: string): AppThunk<Translation> =>
+  (dispatch, getState) => {
     const state = getState();
     const fresh = {
       ...phrase,
@@ -68,8 +62,11 @@ export const recordTranslation =
       isFavourite: false,
       inHistory: state.settings.historyEnabled,
     };
+    // With History off, only a favourite is brought up to date.
     const earlier = selectTranslations(state).find(
-      record => record.id === replaces || isRepeat(record, fresh),
+      record =>
+        (fresh.inHistory || record.isFavourite) &&
+        (record.id === replaces || isRepeat(record, fresh)),
     );
     const record = earlier
       ? {

@@ -2,7 +2,7 @@ import { defaultSettings } from '../settings/defaults';
 import { RECORD_KINDS } from '../types/records';
 import { failAbandonedMessages } from './conversations';
 import { resumePhrasebook } from './phrasebook';
-import { loadRecords } from './records';
+import { loadRecords, saveRecords } from './records';
 import { followEngines } from './server';
 import { settingsChanged } from './slices/settings';
 import { statusChanged } from './slices/status';
@@ -27,16 +27,22 @@ const openStorage =
     dispatch(failAbandonedMessages());
   };
 
+/** Takes up again what a lost connection, or a spell in the background, cut off. */
+const reconnect = (): AppThunk => (dispatch, getState) => {
+  const { isStarted, isOnline } = getState().status;
+  if (isStarted && isOnline) {
+    dispatch(followEngines());
+    dispatch(resumePhrasebook());
+  }
+};
+
 /** Starts the app, and gives the function that stops it. */
 export const startApp =
   (): AppThunk<() => void> =>
-  (dispatch, getState, { connectivity, clearTemporaryFiles, tasks }) => {
+  (dispatch, _, { connectivity, clearTemporaryFiles, tasks }) => {
     const stopWatching = connectivity.watch(isOnline => {
       dispatch(statusChanged({ isOnline }));
-      if (isOnline && getState().status.isStarted) {
-        dispatch(followEngines());
-        dispatch(resumePhrasebook());
-      }
+      dispatch(reconnect());
     });
     dispatch(openStorage());
     dispatch(refreshVoices());
@@ -48,13 +54,14 @@ export const startApp =
     };
   };
 
-/** Voices may have been installed, and models downloaded, while the app was away. */
+/** While the app was away, a voice may have been installed, or space freed for a write that failed. */
 export const foregroundChanged =
   (isForeground: boolean): AppThunk =>
-  (dispatch, getState) => {
+  dispatch => {
     dispatch(statusChanged({ isForeground }));
-    if (isForeground && getState().status.isStarted) {
+    if (isForeground) {
       dispatch(refreshVoices());
-      dispatch(followEngines());
+      dispatch(saveRecords({}));
+      dispatch(reconnect());
     }
   };

@@ -1,5 +1,5 @@
 import type { PassageReply, PassageRequest } from '@wayword/contract/api';
-import type { SourceCode } from '@wayword/contract/languages';
+import { AUTO, type SourceCode } from '@wayword/contract/languages';
 import { isValidQuestion, MIN_QUESTIONS } from '@wayword/contract/questions';
 import type { CallContext } from '@wayword/contract/stream';
 import { BackendError } from '../services/backend/BackendError';
@@ -7,7 +7,7 @@ import type { Passage } from '../types/passage';
 import { callBackend } from './backend';
 import { selectPassages } from './passages';
 import { loadRecords, newRecord, saveRecords } from './records';
-import { selectLikelyLanguages } from './translation';
+import { selectLikelyLanguages } from './settings';
 import type { AppThunk } from './types';
 
 const TRIES = 2;
@@ -74,7 +74,7 @@ export const passageOfText =
   async (dispatch, getState) => {
     await dispatch(loadRecords('passages'));
     const kept = selectPassages(getState()).find(
-      passage => passage.body === text,
+      ({ body, lang }) => body === text && (source === AUTO || source === lang),
     );
     if (kept) {
       return kept;

@@ -1,16 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { LanguageCode } from '@wayword/contract/languages';
 import { PHRASES } from '../phrasebook/situations';
-import { BackendError } from '../services/backend/BackendError';
+import { failedWith } from '../services/backend/BackendError';
 import { countLabel } from '../text/labels';
-import { reportFailure } from './backend';
-import {
-  loadRecords,
-  newRecord,
-  saveRecords,
-  saveWithUndo,
-  selectTable,
-} from './records';
+import { reportFailure } from './failures';
+import { loadRecords, saveRecords, saveWithUndo, selectTable } from './records';
 import { selectOtherLanguage } from './settings';
 import { savingChanged } from './slices/phrasebook';
 import { showToast } from './slices/toast';
@@ -52,7 +46,7 @@ const savePhrase =
     english: string,
     target: LanguageCode,
     signal: AbortSignal,
-  ): AppThunk<Promise<void>> =>
+  ): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const own = selectOtherLanguage(getState(), target);
     const into = (lang: LanguageCode) =>
@@ -68,18 +62,22 @@ const savePhrase =
     const phrase = {
       translatedText: english,
       ...theirs,
-      id: newRecord().id,
+      // The same on every phone, so that no Undo or backup can double a phrase.
+      id: `${target}:${english}`,
       english,
       sourceText: mine?.translatedText ?? english,
       sourceLang: own,
       targetLang: target,
     };
-    await dispatch(saveRecords({ put: { phrases: [phrase] } }));
+    return dispatch(saveRecords({ put: { phrases: [phrase] } }));
   };
 
 /** Translates and stores the phrases that are not saved yet, so it also resumes. */
 export const savePhrasebook =
-  (target: LanguageCode): AppThunk<Promise<void>> =>
+  (
+    target: LanguageCode,
+    { isUnprompted = false } = {},
+  ): AppThunk<Promise<void>> =>
   async (dispatch, getState, { tasks }) => {
     const signal = tasks.begin(TASK);
     dispatch(savingChanged({ target, isCutOff: false }));
@@ -89,35 +87,40 @@ export const savePhrasebook =
         ({ english }) => !selectPhrasebook(getState(), target).has(english),
       );
     const waiting = missing();
+    // Each write takes along any that failed before it, so the last one tells.
+    let isStored = true;
     const work = async () => {
       for (let next = waiting.shift(); next; next = waiting.shift()) {
-        await dispatch(savePhrase(next.english, target, signal)).catch(
-          error => {
-            // A phrase that the model can't manage must not hold up the rest.
-            if (!(
-              error instanceof BackendError && error.code === 'bad_model_output'
-            )) {
-              throw error;
-            }
-          },
-        );
+        try {
+          isStored = await dispatch(savePhrase(next.english, target, signal));
+        } catch (error) {
+          // A phrase that the model can't manage must not hold up the rest.
+          if (!failedWith(error, 'bad_model_output')) {
+            throw error;
+          }
+        }
       }
     };
     try {
       await Promise.all(Array.from({ length: AT_ONCE }, work));
-      const left = missing().length;
+      if (signal.aborted) {
+        return;
+      }
       dispatch(savingChanged(null));
-      dispatch(
-        showToast({
-          message: left
-            ? `${countLabel(left, 'phrase')} couldn't be translated`
-            : 'Phrasebook saved',
-        }),
-      );
+      if (isStored) {
+        const left = missing().length;
+        const message = left
+          ? `${countLabel(left, 'phrase')} couldn't be translated`
+          : 'Phrasebook saved';
+        dispatch(showToast({ message }));
+      }
     } catch (error) {
-      if (!signal.aborted) {
-        tasks.cancel(TASK);
-        dispatch(savingChanged({ target, isCutOff: true }));
+      if (signal.aborted) {
+        return;
+      }
+      tasks.cancel(TASK);
+      dispatch(savingChanged({ target, isCutOff: true }));
+      if (!isUnprompted) {
         dispatch(reportFailure(error));
       }
     }
@@ -126,7 +129,7 @@ export const savePhrasebook =
 export const resumePhrasebook = (): AppThunk => (dispatch, getState) => {
   const saving = getState().phrasebook;
   if (saving?.isCutOff) {
-    dispatch(savePhrasebook(saving.target));
+    dispatch(savePhrasebook(saving.target, { isUnprompted: true }));
   }
 };
 

@@ -1,11 +1,24 @@
 import uuid from 'react-native-uuid';
+import { WriteRefusal } from '../services/storage/recordStorage';
 import { latestFirst } from '../types/fields';
 import type { RecordChange, RecordKind } from '../types/records';
 import { kindsIn, recordsChanged, type RecordTable } from './slices/records';
-import { showToast } from './slices/toast';
+import { hideToast, showToast } from './slices/toast';
 import type { AppThunk, RootState } from './types';
+import { shareRecords, undoOf } from './undo';
 
 const NOT_LOADED = new Map<string, never>();
+
+const WRITE_FAILED = {
+  message: "Couldn't save to this phone",
+  detail: 'Free some space, then retry before you close Wayword.',
+  // Storage holds on to what it failed to write, so any write retries it.
+  action: { label: 'Retry', change: {} },
+};
+const WRITE_REFUSED = {
+  message: WRITE_FAILED.message,
+  detail: "Data that Wayword couldn't read is never written over.",
+};
 
 export const selectTable = <Kind extends RecordKind>(
   state: RootState,
@@ -45,14 +58,9 @@ export const watchWrite =
     try {
       await write;
       return true;
-    } catch {
+    } catch (error) {
       dispatch(
-        showToast({
-          message: "Couldn't save to this phone",
-          detail: 'Free some space, then retry before you close Wayword.',
-          // Storage holds on to what it failed to write, so any write retries it.
-          action: { label: 'Retry', change: {} },
-        }),
+        showToast(error instanceof WriteRefusal ? WRITE_REFUSED : WRITE_FAILED),
       );
       return false;
     }
@@ -65,36 +73,19 @@ export const saveRecords =
     if (!selectIsLoaded(getState(), ...kindsIn(change))) {
       await dispatch(loadRecords(...kindsIn(change)));
     }
+    // The Undo on offer would now wipe this change out too.
+    if (shareRecords(getState().toast?.action?.change ?? {}, change)) {
+      dispatch(hideToast());
+    }
     dispatch(recordsChanged(change));
     return dispatch(watchWrite(storage.save(change)));
   };
 
-/** The change that would take `change` back. */
-export function selectUndo(
-  state: RootState,
-  change: RecordChange,
-): RecordChange {
-  const undo = { put: {}, remove: {} };
-  for (const kind of kindsIn(change)) {
-    const table = selectTable(state, kind);
-    const ids = [
-      ...(change.put?.[kind] ?? []).map(record => record.id),
-      ...(change.remove?.[kind] ?? []),
-    ];
-    Object.assign(undo.put, { [kind]: ids.flatMap(id => table.get(id) ?? []) });
-    Object.assign(undo.remove, { [kind]: ids.filter(id => !table.has(id)) });
-  }
-  return undo;
-}
-
+/** The kinds in `change` must be loaded. */
 export const saveWithUndo =
-  (message: string, change: RecordChange): AppThunk<Promise<boolean>> =>
+  (message: string, change: RecordChange): AppThunk =>
   (dispatch, getState) => {
-    dispatch(
-      showToast({
-        message,
-        action: { label: 'Undo', change: selectUndo(getState(), change) },
-      }),
-    );
-    return dispatch(saveRecords(change));
+    const undo = undoOf(change, getState().records);
+    dispatch(saveRecords(change));
+    dispatch(showToast({ message, action: { label: 'Undo', change: undo } }));
   };

@@ -2,6 +2,7 @@ import { combineSlices, createAction, type Reducer } from '@reduxjs/toolkit';
 import { RECORD_KINDS } from '../types/records';
 import { dictationSlice } from './slices/dictation';
 import { faceToFaceSlice } from './slices/faceToFace';
+import { lastImportSlice } from './slices/lastImport';
 import { phrasebookSlice } from './slices/phrasebook';
 import { recordsReducer } from './slices/records';
 import { scanSlice } from './slices/scan';
@@ -16,6 +17,7 @@ const slices = combineSlices(
   { records: recordsReducer },
   dictationSlice,
   faceToFaceSlice,
+  lastImportSlice,
   phrasebookSlice,
   scanSlice,
   settingsSlice,

@@ -3,10 +3,10 @@ import { AUTO } from '@wayword/contract/languages';
 import { LIMITS } from '@wayword/contract/limits';
 import { SAME_LANGUAGE } from '../constants/messages';
 import { uploadFormat } from '../scan/uploadFormat';
-import { BackendError } from '../services/backend/BackendError';
 import type { Camera, Photo } from '../services/capture';
 import { discardAfter } from '../services/discardAfter';
-import { callBackend, describeFailure } from './backend';
+import { callBackend } from './backend';
+import { reportFailure } from './failures';
 import { limitText } from './limitText';
 import { retake, SCAN_TASK, selectScanPair, translateScan } from './scanReview';
 import { scanChanged } from './slices/scan';
@@ -84,13 +84,7 @@ const scan =
     } catch (error) {
       if (!signal.aborted) {
         dispatch(retake());
-        dispatch(
-          showToast(
-            error instanceof BackendError
-              ? describeFailure(error)
-              : deviceFailure,
-          ),
-        );
+        dispatch(reportFailure(error, deviceFailure));
       }
     }
   };

@@ -35,3 +35,12 @@ export const selectOtherLanguage = (
   [settings.nativeLang, settings.learningLang, 'en' as const].find(
     code => code !== lang,
   ) ?? 'es';
+
+/** The user's own languages, which win a doubtful detection. */
+export const selectLikelyLanguages = ({ settings }: RootState) => [
+  ...new Set([
+    settings.learningLang,
+    settings.nativeLang,
+    ...settings.recentLanguages,
+  ]),
+];

@@ -1,5 +1,6 @@
 import type { LanguageCode } from '@wayword/contract/languages';
 import { NO_VOICE } from '../constants/messages';
+import { utterancesOf } from '../speech/utterances';
 import { chooseVoices } from '../speech/voices';
 import { statusChanged } from './slices/status';
 import { showToast } from './slices/toast';
@@ -39,8 +40,11 @@ export const speak =
       // On iOS, speech is inaudible while the recogniser holds the audio session.
       await recognizer.release();
       await speaker.claimAudio();
-      if (!signal.aborted) {
-        await speaker.speak({ text, voiceId, rate: settings.speechRate });
+      for (const part of utterancesOf(text, lang)) {
+        if (signal.aborted) {
+          return;
+        }
+        await speaker.speak({ text: part, voiceId, rate: settings.speechRate });
       }
     } catch {
       dispatch(
@@ -53,6 +57,16 @@ export const speak =
     if (!signal.aborted) {
       signal.removeEventListener('abort', stop);
       dispatch(statusChanged({ speaking: undefined }));
+    }
+  };
+
+/** For a result that has just arrived, which must neither sound from a pocket nor cut a speaker off. */
+export const speakUnprompted =
+  (text: string, lang: LanguageCode): AppThunk =>
+  (dispatch, getState) => {
+    const { status, dictation } = getState();
+    if (status.isForeground && !dictation.current) {
+      dispatch(speak(text, lang));
     }
   };
 

@@ -5,7 +5,6 @@ import { reschedule, scheduleOf, type Rating } from '../cards/schedule';
 import { selectCard, selectDeck } from './cards';
 import { loadRecords, saveRecords, selectTable } from './records';
 import { cardReviewed, reviewUndone, roundStarted } from './slices/study';
-import { hideToast } from './slices/toast';
 import type { AppThunk, RootState } from './types';
 
 /** Undefined once the round is over. A card that was deleted meanwhile is passed over. */
@@ -43,8 +42,6 @@ export const rateCard =
     }
     const now = new Date();
     const day = localDate(now);
-    // Undo in an earlier toast would put this card's old schedule back.
-    dispatch(hideToast());
     dispatch(cardReviewed({ cardId, rating, day, before: scheduleOf(card) }));
     const cards = state.study.round.isPractice
       ? undefined

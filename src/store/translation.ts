@@ -1,6 +1,7 @@
 import type { TranslateRequest } from '@wayword/contract/api';
 import { AUTO } from '@wayword/contract/languages';
 import { SAME_LANGUAGE } from '../constants/messages';
+import { BackendError } from '../services/backend/BackendError';
 import { isSingleWord, otherMeanings } from '../translate/phrases';
 import {
   NO_PROGRESS,
@@ -8,9 +9,11 @@ import {
   type ChunkOptions,
 } from '../translate/translateInChunks';
 import type { Phrase, Translation } from '../types/translation';
-import { callBackend, reportFailure } from './backend';
+import { callBackend } from './backend';
+import { reportFailure } from './failures';
 import { recordTranslation } from './history';
-import { saveRecords, selectTable } from './records';
+import { loadRecords, saveRecords, selectTable } from './records';
+import { selectLikelyLanguages } from './settings';
 import { showToast } from './slices/toast';
 import {
   outcomeChanged,
@@ -18,25 +21,18 @@ import {
   type Surface,
   type TranslationJob,
 } from './slices/translate';
-import { speak } from './speech';
-import type { AppThunk, RootState } from './types';
+import { speakUnprompted } from './speech';
+import type { AppThunk } from './types';
+
+type Options = ChunkOptions & { signal: AbortSignal };
 
 const taskOf = (surface: Surface) => `translation/${surface}`;
-
-/** The user's own languages, which win a doubtful detection. */
-export const selectLikelyLanguages = ({ settings }: RootState) => [
-  ...new Set([
-    settings.learningLang,
-    settings.nativeLang,
-    ...settings.recentLanguages,
-  ]),
-];
 
 /** Translates without showing or saving. Gives nothing for a text already in the target language. */
 export const translateText =
   (
     { text, source, target }: TranslateRequest,
-    { signal, ...options }: ChunkOptions & { signal: AbortSignal },
+    { signal, ...options }: Options,
   ): AppThunk<Promise<Phrase | undefined>> =>
   (dispatch, getState) =>
     translateInChunks(
@@ -50,6 +46,23 @@ export const translateText =
         dispatch(callBackend('translate', chunk, { signal, onUpdate })),
       options,
     );
+
+/** As `translateText`, but the result becomes a record, unless it is no longer wanted. */
+export const translateAndRecord =
+  (
+    job: TranslationJob,
+    options: Options,
+  ): AppThunk<Promise<Translation | undefined>> =>
+  async dispatch => {
+    const phrase = await dispatch(translateText(job, options));
+    await dispatch(loadRecords('translations'));
+    if (options.signal.aborted) {
+      throw new BackendError('cancelled');
+    }
+    return (
+      phrase && dispatch(recordTranslation(phrase, job.origin, job.replaces))
+    );
+  };
 
 export const clearOutcome =
   (surface: Surface): AppThunk =>
@@ -102,20 +115,17 @@ export const runTranslation =
     try {
       const onProgress = (latest: typeof progress) =>
         show({ status: 'running', job, progress: (progress = latest) });
-      const phrase = await dispatch(
-        translateText(job, { signal, resume, onProgress }),
+      const result = await dispatch(
+        translateAndRecord(job, { signal, resume, onProgress }),
       );
-      if (!phrase) {
+      if (!result) {
         show({ status: 'alreadyInTarget', job });
         return;
       }
-      const result = await dispatch(
-        recordTranslation(phrase, job.origin, job.replaces),
-      );
       const wasDetected = job.source === AUTO;
       show({ status: 'done', result, wasDetected });
-      if (getState().settings.autoSpeak && !signal.aborted) {
-        dispatch(speak(result.translatedText, result.targetLang));
+      if (getState().settings.autoSpeak) {
+        dispatch(speakUnprompted(result.translatedText, result.targetLang));
       }
       if (isSingleWord(result)) {
         show({

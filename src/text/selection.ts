@@ -1,3 +1,4 @@
+import { cutToFit } from '@wayword/contract/chunks';
 import type { Token } from '@wayword/contract/fields';
 import { languageOf, type LanguageCode } from '@wayword/contract/languages';
 import { LIMITS } from '@wayword/contract/limits';
@@ -23,12 +24,14 @@ export function withSpans<T extends { text: string }>(
 export const overlaps = (a: Span, b: Span) =>
   a.start < b.end && b.start < a.end;
 
-/** The sentence in which a span starts. */
+/** The sentence in which a span starts, or its part of one that is too long to send and to keep. */
 export function sentenceAt(text: string, span: Span, lang: LanguageCode) {
   const sentences = withSpans(
-    splitSentences(text, lang).map(sentence => ({
-      text: sentence.text + sentence.gap,
-    })),
+    splitSentences(text, lang)
+      .flatMap(cutToFit)
+      .map(sentence => ({
+        text: sentence.text + sentence.gap,
+      })),
   );
   return (
     sentences.find(sentence => overlaps(sentence, span)) ?? {
@@ -39,7 +42,7 @@ export function sentenceAt(text: string, span: Span, lang: LanguageCode) {
   );
 }
 
-export interface Adjustment {
+interface Adjustment {
   kind: 'add' | 'drop';
   /** The word that joins or leaves. */
   word: string;

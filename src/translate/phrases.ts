@@ -6,7 +6,8 @@ import type { Phrase, Translation } from '../types/translation';
 
 /** Where no spaces are written, a longer run is a phrase. */
 const UNSPACED_WORD = /^[\p{L}\p{M}]{1,6}$/u;
-const SPACED_WORD = /^\p{L}[\p{L}\p{M}'’-]{0,60}$/u;
+/** Persian writes an invisible joiner inside words, and Catalan a dot. */
+export const SPACED_WORD = /^\p{L}[\p{L}\p{M}\p{Cf}·'’-]{0,60}$/u;
 
 export const isSingleWord = ({ sourceText, sourceLang }: Phrase) =>
   (writesSpaces(sourceLang) ? SPACED_WORD : UNSPACED_WORD).test(sourceText);

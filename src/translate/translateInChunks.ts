@@ -1,12 +1,13 @@
 import type { TranslateReply, TranslateRequest } from '@wayword/contract/api';
 import { AUTO } from '@wayword/contract/languages';
-import { gapIn } from '@wayword/contract/sentences';
+import { gapIn, type Segment } from '@wayword/contract/sentences';
 import type { StreamUpdate } from '@wayword/contract/stream';
 import type { Phrase } from '../types/translation';
 import { splitIntoChunks } from './chunks';
 
-/** A chunk's reply, with the white space that followed the chunk. */
-type FinishedChunk = TranslateReply & { gap: string };
+const LETTER = /\p{L}/u;
+
+type FinishedChunk = Segment & TranslateReply;
 
 export interface TranslationProgress {
   finished: FinishedChunk[];
@@ -40,7 +41,23 @@ function joinReadings(
     : undefined;
 }
 
-/** Translates a text chunk by chunk. Gives nothing if it is already in the target language. */
+/** The text's language, once it is known. Figures tell none, and a sign in two languages may open in the target. */
+function sourceOf(
+  { text, source, target, likely }: TranslateRequest,
+  finished: FinishedChunk[],
+) {
+  if (source !== AUTO) {
+    return source;
+  }
+  const candidates = LETTER.test(text)
+    ? finished
+        .filter(chunk => LETTER.test(chunk.text))
+        .map(chunk => chunk.detectedLang)
+    : likely;
+  return candidates?.find(lang => lang !== target);
+}
+
+/** Translates a text chunk by chunk. Gives nothing if all of it is in the target language. */
 export async function translateInChunks(
   request: TranslateRequest,
   send: Send,
@@ -48,10 +65,7 @@ export async function translateInChunks(
 ): Promise<Phrase | undefined> {
   const { target } = request;
   const sourceText = request.text.trim();
-  const chunks = splitIntoChunks(
-    sourceText,
-    request.source === AUTO ? undefined : request.source,
-  );
+  const chunks = splitIntoChunks(sourceText, sourceOf(request, []));
   let { finished } = resume;
   const joined = () =>
     finished
@@ -60,23 +74,21 @@ export async function translateInChunks(
 
   for (const { text, gap } of chunks.slice(finished.length)) {
     let arrived = joined();
-    const source = finished[0]?.detectedLang ?? request.source;
+    const source = sourceOf(request, finished) ?? AUTO;
     const reply = await send({ ...request, text, source }, update => {
       arrived += update.text ?? '';
       onProgress?.({ finished, text: arrived });
     });
-    if (reply.detectedLang === target) {
-      return undefined;
-    }
-    finished = [...finished, { ...reply, gap }];
+    finished = [...finished, { ...reply, text, gap }];
     onProgress?.({ finished, text: joined() });
   }
 
+  const sourceLang = sourceOf(request, finished);
   return (
-    finished[0] && {
+    sourceLang && {
       sourceText,
       translatedText: joined().trimEnd(),
-      sourceLang: finished[0].detectedLang,
+      sourceLang,
       targetLang: target,
       reading: joinReadings(finished, 'romanization'),
       sourceReading: joinReadings(finished, 'sourceRomanization'),

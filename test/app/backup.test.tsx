@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { card } from '../fakes/cards';
-import { NOW, openApp, press } from './harness';
+import { NOW, openApp, press, translate } from './harness';
 
 const RECORDS = {
   cards: [card('cat', '猫', { targetLang: 'ja' })],
@@ -71,6 +71,18 @@ test('a restore never changes the server', async () => {
   );
   await press('Restore');
   expect(settingsOf(app)).toMatchObject({ ...own, autoSpeak: true });
+});
+
+test('a restored pair does not stand over a result in another', async () => {
+  const app = await openApp();
+  await translate('good morning');
+  await press('Settings');
+  await press('Backup and restore');
+  await offer(app, backupWith({ settings: { target: 'ja' } }));
+  await press('Restore');
+  await press('Back');
+  await press('Back');
+  expect(screen.queryByTestId('result')).toBeNull();
 });
 
 test('a bad file is refused with its cause and changes nothing', async () => {

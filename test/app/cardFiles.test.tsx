@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { card } from '../fakes/cards';
-import { openCards } from './cardHarness';
-import { control, press } from './harness';
+import { control, openCards, press } from './harness';
 
 async function previewFile(file) {
   const app = await openCards([]);

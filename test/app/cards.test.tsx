@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { card, numberedCards } from '../fakes/cards';
-import { openCards } from './cardHarness';
 import {
   control,
   openApp,
+  openCards,
+  openSlowly,
   pickLanguage,
   press,
   translate,
@@ -39,6 +40,15 @@ test('a translation becomes a card in one tap, which Undo takes back', async () 
   ]);
   await press('Undo');
   expect(app.stored('cards')).toEqual([]);
+});
+
+test('two taps while the cards still load make one card', async () => {
+  const app = await openSlowly({ cards: [card('cat', 'gato')] });
+  await translate('good morning');
+  await press('Add to cards');
+  await press('Add to cards');
+  await app.finishLoading();
+  expect(app.stored('cards')).toHaveLength(2);
 });
 
 test('a translation that is too long opens the editor uncut', async () => {

@@ -27,6 +27,7 @@ test('acceptance 12: Delete all data leaves nothing but settings, even of a repl
     recentLanguages: [],
   });
   expect(app.clearTemporaryFiles).toHaveBeenCalled();
+  expect(screen.queryByText(/were set aside/)).toBeNull();
   await press('Back');
   expect(screen.getByLabelText('Text to translate')).toHaveDisplayValue('');
   expect(screen.queryByText('Recent')).toBeNull();
@@ -39,4 +40,36 @@ test('acceptance 12: Delete all data leaves nothing but settings, even of a repl
   await openTab('Practice');
   await press(/^Read & Respond/);
   expect(screen.getByText(/^Get a short story/)).toBeOnTheScreen();
+});
+
+async function deleteAll() {
+  await press('Settings');
+  await press('Delete all data');
+  await press('Delete everything');
+}
+
+test('a phrasebook and a scan under way leave nothing behind', async () => {
+  const app = await openApp();
+  const phrase = holdNextCall(app.backend.translate);
+  const photo = holdNextCall(app.backend.ocr);
+  await press(/^Trip phrasebook/);
+  await press('Save for offline');
+  await openTab('Scan');
+  await press('Take photo');
+  await deleteAll();
+  await happen(() => {
+    phrase.resolve(translateReply('Hola.'));
+    photo.resolve({ text: 'un secreto' });
+  });
+  expect([...app.keyValue.data.keys()].sort()).toEqual(['format', 'settings']);
+  expect([...app.inUse]).toEqual([]);
+  expect(screen.getByText('All data deleted')).toBeOnTheScreen();
+});
+
+test('a phone too full to write to can still be emptied', async () => {
+  const app = await openApp({ entries: asEntries(FORMAT_1) });
+  app.keyValue.setMany.mockRejectedValue(new Error('disk full'));
+  await press('Swap languages');
+  await deleteAll();
+  expect([...app.keyValue.data.keys()].sort()).toEqual(['format', 'settings']);
 });

@@ -1,9 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { createRecordStorage } from '../../src/services/storage/recordStorage';
-import { RECORD_KINDS } from '../../src/types/records';
+import { RECORD_KINDS, RECORD_SCHEMAS } from '../../src/types/records';
+import { settingsSchema } from '../../src/types/settings';
 import { fakeKeyValue } from '../fakes/keyValue';
 import { asEntries, FORMAT_1 } from '../formats';
 import { openApp, openTab, press } from './harness';
+
+test.each(Object.entries({ settings: settingsSchema, ...RECORD_SCHEMAS }))(
+  'the latest sample has every field of %s',
+  (kind, schema) => {
+    const fields = Object.entries(FORMAT_1).flatMap(([key, record]) =>
+      key.startsWith(kind) ? Object.keys(record) : [],
+    );
+    expect(new Set(fields)).toEqual(new Set(Object.keys(schema.shape)));
+  },
+);
 
 test('format 1 is read with every field', async () => {
   const storage = createRecordStorage(

@@ -5,7 +5,7 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { AppState, Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../App';
 import { entriesOf, fakeKeyValue } from '../fakes/keyValue';
@@ -102,4 +102,35 @@ export async function pickLanguage(from, language) {
     await type('Search languages', language);
   }
   await press(language, 'radio');
+}
+
+/** Sends the app to the background, or brings it back. */
+export const setForeground = isForeground =>
+  happen(() => {
+    const [, listener] = AppState.addEventListener.mock.lastCall;
+    listener(isForeground ? 'active' : 'background');
+  });
+
+/** Starts the app with these cards, and goes to Word Cards. */
+export async function openCards(cards) {
+  const app = await openApp({ records: { cards } });
+  await openTab('Practice');
+  await press(/^Word Cards/);
+  return app;
+}
+
+/** Starts the app with these records, which can't be read until `finishLoading`. */
+export async function openSlowly(records) {
+  let finish;
+  const finished = new Promise(resolve => (finish = resolve));
+  const prepare = ({ keyValue }) => {
+    const read = keyValue.getMany.getMockImplementation();
+    keyValue.getMany.mockImplementation(keys =>
+      keys[0] in entriesOf(records)
+        ? finished.then(() => read(keys))
+        : read(keys),
+    );
+  };
+  const app = await openApp({ records, prepare });
+  return { ...app, finishLoading: () => happen(finish) };
 }

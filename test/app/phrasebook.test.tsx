@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { PHRASES } from '../../src/phrasebook/situations';
 import { BackendError } from '../../src/services/backend/BackendError';
 import { translateReply } from '../fakes/backend';
-import { control, openApp, press, type } from './harness';
+import { control, openApp, press, setForeground, type } from './harness';
 
 async function openPhrasebook(options) {
   const app = await openApp(options);
@@ -64,6 +64,30 @@ test('a phrase that the model cannot manage is reported, and the rest are saved'
   await press('Save for offline');
   expect(screen.getByText("1 phrase couldn't be translated")).toBeOnTheScreen();
   expect(app.stored('phrases')).toHaveLength(PHRASES.length - 1);
+});
+
+test('cut off in the background, it resumes on return', async () => {
+  const app = await openPhrasebook();
+  app.backend.translate.mockRejectedValueOnce(new BackendError('timeout'));
+  await press('Save for offline');
+  await setForeground(true);
+  expect(app.stored('phrases')).toHaveLength(PHRASES.length);
+});
+
+test('it is not called saved if the phone could not store it', async () => {
+  const app = await openPhrasebook();
+  app.keyValue.setMany.mockRejectedValue(new Error('disk full'));
+  await press('Save for offline');
+  expect(screen.getByText("Couldn't save to this phone")).toBeOnTheScreen();
+});
+
+test('saved afresh, it is the same records, so neither Undo nor a backup doubles it', async () => {
+  const app = await openPhrasebook();
+  await press('Save for offline');
+  const first = app.stored('phrases');
+  await press('Delete phrasebook');
+  await press('Save for offline');
+  expect(app.stored('phrases')).toEqual(first);
 });
 
 test("phrases are in the user's own language, and each side follows its direction", async () => {

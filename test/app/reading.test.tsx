@@ -9,6 +9,7 @@ import {
   NOW,
   openApp,
   openTab,
+  pickLanguage,
   press,
   type,
 } from './harness';
@@ -185,7 +186,7 @@ test('deleting a passage deletes its questions and attempts', async () => {
   expect(['passages', 'questions', 'attempts'].flatMap(app.stored)).toEqual([]);
 });
 
-test('pasted text opens in the reader without questions, and is stored only if kept', async () => {
+test('pasted text opens in the reader without questions, is stored only if kept, and can change its language', async () => {
   const app = await openPassages();
   app.clipboard.text = 'مرحبا بالعالم';
   await press('My text');
@@ -196,4 +197,9 @@ test('pasted text opens in the reader without questions, and is stored only if k
   await press('Keep this text');
   expect(app.stored('passages')).toMatchObject([{ body: 'مرحبا بالعالم' }]);
   expect(screen.queryByText(/^Answer/)).toBeNull();
+
+  await press('Back');
+  await pickLanguage(/^Language/, 'Arabic');
+  await press('Open in reader');
+  expect(screen.getByText('Arabic · Your text')).toBeOnTheScreen();
 });

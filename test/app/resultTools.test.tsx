@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { wordRequest } from '@wayword/contract/api';
 import { BackendError } from '../../src/services/backend/BackendError';
 import { translateReply } from '../fakes/backend';
 import { translation } from '../fakes/translations';
@@ -193,3 +194,18 @@ test.each([true, false])(
     expect(app.backend.translate).not.toHaveBeenCalled();
   },
 );
+
+test('a word in an endless sentence is looked up within the limit', async () => {
+  const app = await openApp();
+  const tokens = [
+    { text: 'y así sigue, '.repeat(200), isWord: false },
+    { text: 'fin', isWord: true },
+  ];
+  app.backend.translate.mockResolvedValue(
+    translateReply(tokens.map(({ text }) => text).join(''), { tokens }),
+  );
+  await translate('and so on');
+  await happen(() => fireEvent.press(screen.getByText('fin')));
+  const [request] = app.backend.word.mock.lastCall;
+  expect(wordRequest.parse(request).sentence).toMatch(/fin$/);
+});

@@ -50,6 +50,17 @@ test('a row can be deleted without a swipe, and Undo brings it back', async () =
   expect(app.stored('translations')).toEqual([translation(1)]);
 });
 
+test('Undo is withdrawn once its record has changed again', async () => {
+  await openApp();
+  await translate('good morning');
+  await press('History');
+  await swipe('good morning', -200);
+  await press('Back');
+  expect(control('Undo')).toBeOnTheScreen();
+  await press('Favourite');
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 test('Clear all asks first, and spares favourites', async () => {
   const app = await openApp({
     records: {
@@ -95,6 +106,16 @@ test('an item reopens on Translate with no call and no new record, also offline'
   expect(screen.getByText('pain')).toBeOnTheScreen();
   expect(app.backend.translate).not.toHaveBeenCalled();
   expect(app.stored('translations')).toEqual([record]);
+});
+
+test('reopening asks before it replaces typed text', async () => {
+  await openApp({ records: { translations: [translation(1)] } });
+  await type('Text to translate', 'mine');
+  await press('History');
+  await press(/^phrase 1/);
+  await press('Cancel');
+  await press('Back');
+  expect(screen.getByLabelText('Text to translate')).toHaveDisplayValue('mine');
 });
 
 test('a repeat within 10 s updates the record and keeps its star', async () => {

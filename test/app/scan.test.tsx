@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { BackendError } from '../../src/services/backend/BackendError';
 import { holdNextCall } from '../fakes/backend';
-import { setForeground } from './foreground';
 import {
   control,
   happen,
@@ -9,6 +8,7 @@ import {
   openTab,
   pickLanguage,
   press,
+  setForeground,
   wait,
 } from './harness';
 

@@ -74,6 +74,17 @@ test('editing the text or the target updates the same record, and Retake begins 
   expect(app.stored('translations')).toHaveLength(2);
 });
 
+test('an edit made after History was switched off is not stored', async () => {
+  const app = await scan();
+  await press('Settings');
+  await press('History', 'switch');
+  await press('Back');
+  await type('Scanned text', 'Un secreto');
+  await wait(1000);
+  expect(screen.getByText(canned('Un secreto'))).toBeOnTheScreen();
+  expect(app.stored('translations')).toMatchObject([{ sourceText: SIGN }]);
+});
+
 test('an emptied text is not translated', async () => {
   const app = await scan();
   await type('Scanned text', ' ');

@@ -80,6 +80,22 @@ describe('the server', () => {
     expect(backend.health).not.toHaveBeenCalled();
   });
 
+  test('the token goes only to the address that it was given for', async () => {
+    const { backend } = await openApp({ settings: { accessToken: 'sesame' } });
+    await openServerSettings();
+    for (const [address, token] of [
+      ['https://other.test', ''],
+      ['https://wayword.test', 'sesame'],
+    ]) {
+      await type('Server address', address);
+      await press('Test connection');
+      expect(backend.health.mock.lastCall[1].server).toEqual({
+        address,
+        token,
+      });
+    }
+  });
+
   test('a refused token is reported', async () => {
     const { backend } = await openApp();
     await openServerSettings();

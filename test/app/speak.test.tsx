@@ -1,5 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { control, happen, openApp, press, translate } from './harness';
+import { holdNextCall, translateReply } from '../fakes/backend';
+import {
+  control,
+  happen,
+  openApp,
+  openTab,
+  press,
+  setForeground,
+  translate,
+} from './harness';
 
 test('acceptance 3: Speak plays at the set rate, and shows Stop until it ends', async () => {
   const { speaker } = await openApp();
@@ -58,4 +67,46 @@ test('a voice that fails is reported, and Speak comes back', async () => {
   await press('Speak');
   expect(screen.getByText("Couldn't read that aloud")).toBeOnTheScreen();
   expect(control('Speak')).toBeEnabled();
+});
+
+test("a text past Android's limit is spoken in parts, until Stop", async () => {
+  const long = 'Esto es una frase. '.repeat(300).trim();
+  const { speaker, backend } = await openApp();
+  backend.translate.mockResolvedValue({
+    translatedText: long,
+    detectedLang: 'en',
+  });
+  await translate('good morning');
+  await press('Speak');
+  await press('Stop speaking');
+  expect(speaker.speak).toHaveBeenCalledTimes(1);
+
+  speaker.speak.mockReset();
+  await press('Speak');
+  const parts = speaker.speak.mock.calls.map(([{ text }]) => text);
+  expect(parts.join(' ')).toBe(long);
+  expect(parts.filter(part => part.length >= 4000)).toEqual([]);
+});
+
+test('a result that arrives after the app was left is not spoken', async () => {
+  const { speaker, backend } = await openApp({ settings: { autoSpeak: true } });
+  const call = holdNextCall(backend.translate);
+  await translate('good morning');
+  await setForeground(false);
+  await happen(() => call.resolve(translateReply('buenos días')));
+  expect(speaker.speak).not.toHaveBeenCalled();
+});
+
+test("a scan's late result does not cut dictation off", async () => {
+  const app = await openApp({ settings: { autoSpeak: true } });
+  app.backend.ocr.mockResolvedValue({ text: 'No pasar' });
+  const call = holdNextCall(app.backend.translate);
+  await openTab('Scan');
+  await press('Take photo');
+  await openTab('Translate');
+  await press('Mic');
+  await happen(() =>
+    call.resolve(translateReply('No entry', { detectedLang: 'es' })),
+  );
+  expect([...app.inUse]).toEqual(['recogniser']);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { translation } from '../fakes/translations';
-import { openApp, press, translate } from './harness';
+import { openApp, press, setForeground, translate } from './harness';
 
 const many = (count, more) =>
   Array.from({ length: count }, (_, n) => translation(n, more));
@@ -67,6 +67,7 @@ test('settings that cannot be read are not written over', async () => {
     target: 'ja',
   });
   expect(screen.getByText("Couldn't save to this phone")).toBeOnTheScreen();
+  expect(screen.queryAllByText(/Retry|Free some space/)).toHaveLength(0);
 });
 
 test.each([
@@ -95,7 +96,10 @@ test.each([
   },
 );
 
-test('a failed write is shown, and Retry saves it', async () => {
+test.each([
+  ['Retry', () => press('Retry')],
+  ['coming back to the app', () => setForeground(true)],
+])('a failed write is shown, and %s saves it', async (_, retry) => {
   const app = await openApp();
   const write = app.keyValue.setMany.getMockImplementation();
   app.keyValue.setMany.mockRejectedValue(new Error('disk full'));
@@ -103,7 +107,7 @@ test('a failed write is shown, and Retry saves it', async () => {
   expect(screen.getByText("Couldn't save to this phone")).toBeOnTheScreen();
 
   app.keyValue.setMany.mockImplementation(write);
-  await press('Retry');
+  await retry();
   expect(app.stored('translations')).toMatchObject([
     { sourceText: 'good morning' },
   ]);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { card, numberedCards } from '../fakes/cards';
-import { openCards } from './cardHarness';
-import { control, press, type, wait } from './harness';
+import { control, openCards, press, type, wait } from './harness';
 
 async function rate(rating) {
   await press('Show answer');

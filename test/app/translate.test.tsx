@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { BackendError } from '../../src/services/backend/BackendError';
 import { holdNextCall, translateReply } from '../fakes/backend';
+import { translation } from '../fakes/translations';
 import {
   control,
   happen,
   openApp,
+  openSlowly,
   openTab,
   pickLanguage,
   press,
@@ -15,6 +17,9 @@ import {
 
 const STATION = 'Where is the station?';
 const ESTACION = '¿Dónde está la estación?';
+const DOWNLOADING = {
+  engines: { translate: { state: 'loading', model: 'canned', progress: 0.4 } },
+};
 const box = () => screen.getByLabelText('Text to translate');
 const sentTexts = app =>
   app.backend.translate.mock.calls.map(([request]) => request.text);
@@ -75,6 +80,14 @@ describe('the text box', () => {
     expect(call.signal.aborted).toBe(true);
     expect(screen.queryByText(ESTACION)).toBeNull();
     expect(app.stored('translations')).toEqual([]);
+  });
+
+  test('a text that is cleared while History still loads is not saved', async () => {
+    const app = await openSlowly({ translations: [translation(1)] });
+    await translate(STATION);
+    await press('Clear text');
+    await app.finishLoading();
+    expect(app.stored('translations')).toEqual([translation(1)]);
   });
 });
 
@@ -144,6 +157,40 @@ describe('languages', () => {
     expect(app.stored('translations')).toMatchObject([
       { sourceLang: 'es', targetLang: 'en', translatedText: STATION },
     ]);
+  });
+
+  test.each([
+    ['is in the target language', `Uno ${'y así hasta '.repeat(30)}el fin.`],
+    ['has no letters', '12.50 '.repeat(70).trim()],
+  ])('Detect looks past a first chunk that %s', async (_, opening) => {
+    const app = await openApp({
+      settings: { source: 'auto', learningLang: 'ja' },
+    });
+    const detect = ({ text, likely }) =>
+      ({ Uno: 'es', One: 'en' })[text.slice(0, 3)] ?? likely[0];
+    app.backend.translate.mockImplementation(async request =>
+      translateReply(request.text, {
+        detectedLang:
+          request.source === 'auto' ? detect(request) : request.source,
+      }),
+    );
+    await translate([opening, ...PARAGRAPHS].join('\n'));
+    expect(app.backend.translate.mock.lastCall[0].source).toBe('en');
+    expect(screen.getByText('Detected: English')).toBeOnTheScreen();
+  });
+
+  test('figures alone are not "already in" the target', async () => {
+    const app = await openApp({ settings: { source: 'auto' } });
+    await translate('12:30');
+    expect(app.backend.translate.mock.lastCall[0].source).toBe('en');
+  });
+
+  test('picking the same language again leaves the result alone', async () => {
+    const app = await openApp();
+    await translate(STATION);
+    await app.setOnline(false);
+    await pickLanguage(/^Translate to/, 'Spanish');
+    expect(screen.getByText(ESTACION)).toBeOnTheScreen();
   });
 
   test('Arabic runs right to left, and is copied with no direction marks', async () => {
@@ -235,14 +282,18 @@ describe('failures', () => {
     expect(control('Translate')).toBeEnabled();
   });
 
+  test('a download that the app had not heard of shows once a call meets it', async () => {
+    const { backend } = await openApp();
+    backend.translate.mockRejectedValue(new BackendError('not_ready'));
+    backend.health.mockResolvedValueOnce(DOWNLOADING);
+    await translate(STATION);
+    expect(control('Model download', 'progressbar')).toBeOnTheScreen();
+  });
+
   test('a downloading model shows its progress until it is ready', async () => {
     await openApp({
       prepare: ({ backend }) =>
-        backend.health.mockResolvedValueOnce({
-          engines: {
-            translate: { state: 'loading', model: 'canned', progress: 0.4 },
-          },
-        }),
+        backend.health.mockResolvedValueOnce(DOWNLOADING),
     });
     expect(control('Model download', 'progressbar')).toHaveAccessibilityValue({
       now: 40,

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { BackendError } from '../../src/services/backend/BackendError';
 import { holdNextCall } from '../fakes/backend';
-import { setForeground } from './foreground';
 import {
   control,
   happen,
   openApp,
   openTab,
   press,
+  setForeground,
   translate,
   type,
   wait,

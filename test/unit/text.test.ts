@@ -1,7 +1,9 @@
 import { foldCase, foldForSearch } from '@wayword/contract/fold';
 import fc from 'fast-check';
+import { wordsToPractise } from '../../src/reading/ownWords';
 import { fitEdit } from '../../src/text/fit';
 import { adjustmentsOf } from '../../src/text/selection';
+import { card } from '../fakes/cards';
 
 describe('an edit past the limit', () => {
   test('loses the end of what was inserted, not of what was there', () => {
@@ -56,3 +58,17 @@ test('a wrongly split Chinese word can be adjusted a character at a time', () =>
     adjustmentsOf(tokens, { start: 0, end: 4 }, { start: 3, end: 4 }, 'zh'),
   ).toEqual([{ kind: 'add', word: '生', span: { start: 2, end: 4 } }]);
 });
+
+test.each([
+  ['fa', 'می\u200cخواهم', 'من آب می\u200cخواهم.'],
+  ['ca', 'col·legi', 'el col·legi és gran'],
+  ['zh', '火车站', '请问最近的火车站在哪里呢'],
+])(
+  'in %s, a passage practises a word but no sentence',
+  (lang, word, sentence) => {
+    const cards = [word, sentence].map(back =>
+      card(back, back, { targetLang: lang }),
+    );
+    expect(wordsToPractise(cards, lang, new Date())).toEqual([word]);
+  },
+);

@@ -14,3 +14,6 @@ export class BackendError extends Error {
     this.code = code;
   }
 }
+
+export const failedWith = (error: unknown, code: FailureCode) =>
+  error instanceof BackendError && error.code === code;

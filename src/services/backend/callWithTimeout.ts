@@ -12,6 +12,8 @@ const SECONDS: Record<Route, number> = {
   passage: 30,
 };
 
+const NO_ANSWER = "The server didn't answer in time. Check your signal.";
+
 /** The clock runs until the first words and between words, so a long reply is not cut off. */
 export function callWithTimeout<Name extends Route>(
   backend: Backend,
@@ -26,15 +28,18 @@ export function callWithTimeout<Name extends Route>(
       clearTimeout(timer);
       signal.removeEventListener('abort', cancel);
     };
-    const end = (code: 'timeout' | 'cancelled') => {
-      reject(new BackendError(code));
+    const end = (code: 'timeout' | 'cancelled', advice?: string) => {
+      reject(new BackendError(code, advice));
       release();
       call.abort();
     };
     const cancel = () => end('cancelled');
     const restartClock = () => {
       clearTimeout(timer);
-      timer = setTimeout(() => end('timeout'), SECONDS[route] * 1000);
+      timer = setTimeout(
+        () => end('timeout', NO_ANSWER),
+        SECONDS[route] * 1000,
+      );
     };
     if (signal.aborted) {
       return cancel();

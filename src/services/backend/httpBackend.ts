@@ -11,6 +11,7 @@ import type { Backend, BackendCall, Route, Upload } from './types';
 const UNREACHABLE = "Can't reach the server. Check its address in Settings.";
 const NOT_OURS =
   "The reply didn't come from a Wayword server. Check the address, or sign in to this Wi-Fi.";
+const DOWN = 'The server is down or restarting.';
 const CUT_OFF = 'The connection dropped before the reply ended.';
 
 function refusalIn(body: string) {
@@ -44,10 +45,15 @@ async function exchange(
     onDownloadProgress:
       onUpdate && (({ event }) => follow(event?.target?.responseText ?? '')),
   });
+  const type = String(response.headers['content-type']);
+  // A proxy answers for a server that it can't reach, so the address is right.
+  if ([502, 503, 504].includes(response.status) && !type.includes('json')) {
+    throw new BackendError('unreachable', DOWN);
+  }
   if (response.status !== 200) {
     throw refusalIn(response.data);
   }
-  if (!String(response.headers['content-type']).startsWith(EVENT_STREAM)) {
+  if (!type.startsWith(EVENT_STREAM)) {
     return response.data;
   }
   const { done, error } = follow(response.data);

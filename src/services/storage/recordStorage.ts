@@ -18,6 +18,9 @@ const keyOf = (kind: RecordKind, id: string) => `${kind}/${id}`;
 /** `newer` and `unreadable` stop all writing; `damaged` concerns single records. */
 export type StorageProblem = 'newer' | 'unreadable' | 'damaged';
 
+/** A write that would risk data which could not be read. Trying again won't help. */
+export class WriteRefusal extends Error {}
+
 export type RecordStorage = ReturnType<typeof createRecordStorage>;
 
 /** Keeps each record as JSON under its own key, and never writes over what it could not read. */
@@ -76,18 +79,11 @@ export function createRecordStorage(
     return records;
   }
 
-  function assertOpen() {
-    if (!isOpen) {
-      throw new Error('Storage is closed to writing.');
-    }
-  }
-
   async function write(writes: Write[]) {
-    assertOpen();
-    const safe = writes.filter(([key]) => !unread.has(key));
+    const safe = writes.filter(([key]) => isOpen && !unread.has(key));
     await queue.write(safe);
     if (safe.length < writes.length) {
-      throw new Error('A record that could not be read is not written over.');
+      throw new WriteRefusal();
     }
   }
 
@@ -135,7 +131,9 @@ export function createRecordStorage(
 
     /** Deletes every record, the damaged ones too. Settings stay. */
     async erase() {
-      assertOpen();
+      if (!isOpen) {
+        throw new WriteRefusal();
+      }
       await queue.deleteAllBut([FORMAT_KEY, SETTINGS_KEY]);
     },
   };

@@ -8,21 +8,24 @@ export function createWriteQueue(store: KeyValueStore) {
   const unwritten = new Map<string, string | null>();
   let last: Promise<unknown> = Promise.resolve();
 
+  async function remove(keys: string[]) {
+    for (const batch of inBatches(keys)) {
+      await store.removeMany(batch);
+    }
+  }
+
   async function flush(writes: Write[]) {
     writes.forEach(([key, value]) => unwritten.set(key, value));
-    const entries = [...unwritten];
-    const values = entries.filter(
+    const values = [...unwritten].filter(
       (entry): entry is [string, string] => entry[1] !== null,
     );
     if (values.length > 0) {
       // One call is one transaction, so related records land together or not at all.
       await store.setMany(Object.fromEntries(values));
     }
-    for (const batch of inBatches(
-      entries.filter(([, value]) => value === null),
-    )) {
-      await store.removeMany(batch.map(([key]) => key));
-    }
+    await remove(
+      [...unwritten.keys()].filter(key => unwritten.get(key) === null),
+    );
     unwritten.clear();
   }
 
@@ -34,12 +37,14 @@ export function createWriteQueue(store: KeyValueStore) {
 
   return {
     write: (writes: Write[]) => enqueue(() => flush(writes)),
+    /** Writes nothing, so that it works on a full phone. */
     deleteAllBut: (kept: string[]) =>
       enqueue(async () => {
-        const keys = [...(await store.getAllKeys()), ...unwritten.keys()];
-        await flush(
-          keys.filter(key => !kept.includes(key)).map(key => [key, null]),
-        );
+        const goes = (key: string) => !kept.includes(key);
+        [...unwritten.keys()]
+          .filter(goes)
+          .forEach(key => unwritten.delete(key));
+        await remove((await store.getAllKeys()).filter(goes));
       }),
   };
 }

@@ -24,14 +24,11 @@ interface Round {
 interface StudyState {
   mode: StudyMode;
   round: Round;
-  /** The cards of the latest import, so that it can be undone after its toast has gone. */
-  importedIds: string[];
 }
 
 const initialState: StudyState = {
   mode: 'flip',
   round: { deckId: undefined, cardIds: [], isPractice: false, reviews: [] },
-  importedIds: [],
 };
 
 export const studySlice = createSlice({
@@ -50,16 +47,8 @@ export const studySlice = createSlice({
     reviewUndone(state) {
       state.round.reviews.pop();
     },
-    importNoted(state, { payload }: PayloadAction<string[]>) {
-      state.importedIds = payload;
-    },
   },
 });
 
-export const {
-  modeChosen,
-  roundStarted,
-  cardReviewed,
-  reviewUndone,
-  importNoted,
-} = studySlice.actions;
+export const { modeChosen, roundStarted, cardReviewed, reviewUndone } =
+  studySlice.actions;
