@@ -6,6 +6,7 @@ import { callBackend } from './backend';
 import { selectConversation, selectMessages } from './conversations';
 import { reportFailure } from './failures';
 import { loadRecords, newRecord, saveRecords } from './records';
+import { hideFailure } from './slices/toast';
 import { replyChanged } from './slices/tutor';
 import type { AppThunk } from './types';
 
@@ -58,6 +59,7 @@ export const sendMessage =
   async (dispatch, getState, { tasks }) => {
     const { conversationId } = draft;
     const signal = tasks.begin(taskOf(conversationId));
+    dispatch(hideFailure());
     dispatch(replyChanged({ conversationId, text: '' }));
     await dispatch(loadRecords('conversations', 'messages'));
 

@@ -33,7 +33,9 @@ export const reportFailure =
   (error: unknown, otherwise?: Toast): AppThunk =>
   dispatch => {
     if (!failedWith(error, 'cancelled')) {
-      dispatch(showToast(describeFailure(error, otherwise)));
+      dispatch(
+        showToast({ ...describeFailure(error, otherwise), isFailure: true }),
+      );
     }
     if (failedWith(error, 'not_ready')) {
       dispatch(followEngines());

@@ -7,7 +7,7 @@ import { reportFailure } from './failures';
 import { loadRecords, saveRecords, saveWithUndo, selectTable } from './records';
 import { selectOtherLanguage } from './settings';
 import { savingChanged } from './slices/phrasebook';
-import { showToast } from './slices/toast';
+import { hideFailure, showToast } from './slices/toast';
 import { translateText } from './translation';
 import type { AppThunk, RootState } from './types';
 
@@ -80,6 +80,7 @@ export const savePhrasebook =
   ): AppThunk<Promise<void>> =>
   async (dispatch, getState, { tasks }) => {
     const signal = tasks.begin(TASK);
+    dispatch(hideFailure());
     dispatch(savingChanged({ target, isCutOff: false }));
     await dispatch(loadRecords('phrases'));
     const missing = () =>

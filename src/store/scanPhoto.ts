@@ -10,7 +10,7 @@ import { reportFailure } from './failures';
 import { limitText } from './limitText';
 import { retake, SCAN_TASK, selectScanPair, translateScan } from './scanReview';
 import { scanChanged } from './slices/scan';
-import { showToast, type Toast } from './slices/toast';
+import { hideFailure, showToast, type Toast } from './slices/toast';
 import type { AppThunk } from './types';
 
 /** Asks for the camera the first time. After that it only looks, since the settings may have changed. */
@@ -75,6 +75,7 @@ const scan =
       return;
     }
     const signal = tasks.begin(SCAN_TASK);
+    dispatch(hideFailure());
     try {
       const photo = await getPhoto();
       const reply = photo && (await dispatch(extractText(photo, signal)));

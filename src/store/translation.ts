@@ -14,7 +14,7 @@ import { reportFailure } from './failures';
 import { recordTranslation } from './history';
 import { loadRecords, saveRecords, selectTable } from './records';
 import { selectLikelyLanguages } from './settings';
-import { showToast } from './slices/toast';
+import { hideFailure, showToast } from './slices/toast';
 import {
   outcomeChanged,
   type Outcome,
@@ -54,6 +54,7 @@ export const translateAndRecord =
     options: Options,
   ): AppThunk<Promise<Translation | undefined>> =>
   async dispatch => {
+    dispatch(hideFailure());
     const phrase = await dispatch(translateText(job, options));
     await dispatch(loadRecords('translations'));
     if (options.signal.aborted) {

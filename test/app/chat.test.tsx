@@ -90,6 +90,7 @@ test('30 s of silence fails the message, and Retry sends it again', async () => 
   expect(screen.getByText('Service busy, try again')).toBeOnTheScreen();
   expect(app.stored('messages')).toMatchObject([{ status: 'failed' }]);
   await press('Retry');
+  expect(screen.queryByText('Service busy, try again')).toBeNull();
   expect(app.stored('messages')).toMatchObject([
     { text: 'Hello', status: 'sent' },
     { text: 'A canned reply.' },
@@ -118,7 +119,7 @@ test('the context is the last 20 messages that did not fail', async () => {
   ).toEqual([...earlier.slice(5).map(({ text }) => text), 'And now?']);
 });
 
-test('a starter fills the composer with the latest translation, and does not send', async () => {
+test('a starter fills the composer with the latest translation, but neither sends nor replaces typing', async () => {
   const app = await openApp();
   await translate('good morning');
   await openTab('AI Bot');
@@ -132,6 +133,8 @@ test('a starter fills the composer with the latest translation, and does not sen
     /role-play in Spanish/,
   );
   expect(app.backend.chat).not.toHaveBeenCalled();
+  await type('Message', 'My own words');
+  expect(control('At a café')).toBeDisabled();
 });
 
 test('the box stops at 1,000 characters, and says so', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { light } from '../../src/theme';
 import { holdNextCall } from '../fakes/backend';
+import { card } from '../fakes/cards';
 import { BODY, passageReply, question } from '../fakes/passages';
 import {
   control,
@@ -103,33 +104,26 @@ test('writing shows progress, can be cancelled, and needs a connection', async (
   expect(control('Write passage')).toBeDisabled();
 });
 
+test('a passage that arrives under the language picker is there once that closes', async () => {
+  const app = await openPassages();
+  const call = holdNextCall(app.backend.passage);
+  await writePassage();
+  await press(/^Language/);
+  await happen(() => call.resolve(passageReply()));
+  await press('Back');
+  expect(screen.getByText(BODY)).toBeOnTheScreen();
+});
+
 test('"Use my words" sends due words, then recent ones, and the reader marks them', async () => {
-  const card = (front, back, more) => ({
-    ...{
-      id: front,
-      front,
-      back,
+  const cards = [
+    card('apple', 'manzana', { createdAt: NOW }),
+    card('el mercado', 'market', {
       sourceLang: 'es',
       targetLang: 'en',
-      ease: 2.5,
-      intervalDays: 3,
       reviewCount: 1,
-    },
-    ...{
-      dueAt: '2027-06-01T00:00:00.000Z',
-      createdAt: '2027-01-01T00:00:00.000Z',
-      ...more,
-    },
-  });
-  const cards = [
-    card('apple', 'manzana', {
-      sourceLang: 'en',
-      targetLang: 'es',
-      createdAt: NOW,
     }),
-    card('el mercado', 'market', { dueAt: NOW }),
-    card('¿Dónde está la estación?', 'Where is the station?'),
-    card('Brot', 'bread', { sourceLang: 'de' }),
+    card('Where is the station?', '¿Dónde está la estación?'),
+    card('bread', 'Brot', { targetLang: 'de' }),
   ];
   const app = await openPassages({ records: { cards } });
   await writePassage();

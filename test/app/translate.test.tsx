@@ -233,6 +233,7 @@ describe('long text', () => {
     expect(app.stored('translations')).toEqual([]);
 
     await press('Retry');
+    expect(screen.queryByText('Service busy, try again')).toBeNull();
     expect(sentTexts(app).slice(2)).toEqual(PARAGRAPHS.slice(1));
     expect(app.stored('translations')[0].translatedText).toMatch(
       /^Uno\. canned: Two .* canned: Three/,

@@ -7,6 +7,7 @@ export interface Toast {
   detail?: string;
   /** A button that saves a change, such as Undo. */
   action?: { label: string; change: RecordChange };
+  isFailure?: boolean;
 }
 
 export const toastSlice = createSlice({
@@ -15,7 +16,9 @@ export const toastSlice = createSlice({
   reducers: {
     showToast: (_, { payload }: PayloadAction<Toast>) => payload,
     hideToast: () => null,
+    /** A new attempt makes the last failure old news. */
+    hideFailure: toast => (toast?.isFailure ? null : toast),
   },
 });
 
-export const { showToast, hideToast } = toastSlice.actions;
+export const { showToast, hideToast, hideFailure } = toastSlice.actions;
