@@ -34,7 +34,12 @@ export default function AppNavigator() {
     const push = <Name extends keyof RootRoutes>(
       name: Name,
       params: RootRoutes[Name],
-    ) => root.dispatch(StackActions.push(name, params));
+    ) => {
+      // A double tap opens one screen.
+      if (root.getCurrentRoute()?.name !== name) {
+        root.dispatch(StackActions.push(name, params));
+      }
+    };
     return {
       pickLanguage({ onPick, ...params }) {
         onLanguagePicked.current = onPick as (code: SourceCode) => void;
@@ -74,8 +79,10 @@ export default function AppNavigator() {
                   {...route.params}
                   onBack={navigation.goBack}
                   onPick={code => {
-                    navigation.goBack();
-                    onLanguagePicked.current?.(code);
+                    if (navigation.isFocused()) {
+                      navigation.goBack();
+                      onLanguagePicked.current?.(code);
+                    }
                   }}
                 />
               )}

@@ -1,13 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import ConnectionTest from '../components/settings/ConnectionTest';
-import { AppText, BoundField, Button, Page, Panel } from '../components/ui';
+import {
+  AppText,
+  BoundField,
+  Button,
+  Page,
+  Panel,
+  Revealed,
+} from '../components/ui';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useServerForm } from '../hooks/useServerForm';
 import { useServices } from '../hooks/useServices';
 import type { Server } from '../services/backend/types';
-import { serverForm } from '../settings/serverForm';
-import { currentServer } from '../store/backend';
 import { useAppDispatch } from '../store/hooks';
 import { chooseServer } from '../store/server';
 
@@ -19,10 +23,7 @@ export default function ServerScreen({ onBack }: Props) {
   const dispatch = useAppDispatch();
   const { build } = useServices();
   const [tested, setTested] = useState<Server>();
-  const { control, handleSubmit, formState } = useForm<Server>({
-    resolver: zodResolver(serverForm(build)),
-    defaultValues: dispatch(currentServer()),
-  });
+  const { control, handleSubmit, formState } = useServerForm();
   const markSaved = useDiscardGuard(formState.isDirty);
   const save = handleSubmit(server => {
     dispatch(chooseServer(server));
@@ -69,7 +70,11 @@ export default function ServerScreen({ onBack }: Props) {
         kind="tinted"
         onPress={handleSubmit(server => setTested(server))}
       />
-      {tested && <ConnectionTest server={tested} />}
+      {tested && (
+        <Revealed>
+          <ConnectionTest server={tested} />
+        </Revealed>
+      )}
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { SourceCode } from '@wayword/contract/languages';
 import NewPassageScreen from '../../screens/NewPassageScreen';
@@ -21,7 +22,13 @@ export const readingFlow = (
     <Stack.Screen name="NewPassage">
       {({ navigation }) => (
         <NewPassageScreen
-          onWritten={passageId => navigation.replace('Passage', { passageId })}
+          onWritten={passageId =>
+            // With no target this would replace the top screen, which may be the language picker.
+            navigation.dispatch({
+              ...StackActions.replace('Passage', { passageId }),
+              target: navigation.getState().key,
+            })
+          }
           onBack={navigation.goBack}
         />
       )}
