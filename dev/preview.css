@@ -49,6 +49,17 @@ body {
   overflow: hidden;
 }
 
+/* A phone's scroll bars take no room. */
+* {
+  scrollbar-width: none;
+}
+
+/* Inside the control, where no rounded group can clip it, and in a colour that no button has. */
+:focus-visible:not(input, textarea) {
+  outline: 3px solid #3b8bf2;
+  outline-offset: -3px;
+}
+
 /* On a phone, a multiline input grows with its text. */
 textarea {
   field-sizing: content;

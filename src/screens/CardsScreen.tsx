@@ -50,6 +50,10 @@ export default function CardsScreen({
   const deck = decks.find(({ id }) => id === chosenId || decks.length === 1);
   const cards = deck?.cards ?? all;
   const openMenu = useTransferMenu(cards, onImport);
+  // The search box goes with the last card, and must not filter out the next.
+  if (typed && all.length === 0) {
+    setTyped('');
+  }
 
   const { sourceLang, targetLang } = deck ?? usualPair;
   const add = () => editCard({ front: '', back: '', sourceLang, targetLang });
@@ -77,12 +81,13 @@ export default function CardsScreen({
       <Page
         {...frame}
         footer={
-          <Button kind="tinted" label="Import cards" onPress={onImport} />
+          <Button kind="neutral" label="Import cards" onPress={onImport} />
         }
       >
         <StateView
           glyph={Layers}
-          message="No cards yet. Write one, or tap “Add to cards” on any translation."
+          title="No cards yet"
+          message="Write one, or tap “Add to cards” on any translation."
           action={{ label: 'Add card', onPress: add }}
         />
       </Page>

@@ -2,6 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import ServerNotice from '../components/common/ServerNotice';
 import TabPage from '../components/common/TabPage';
+import RolePlays from '../components/tutor/RolePlays';
 import { useChatMenu } from '../components/tutor/useChatMenu';
 import { Button, GroupedList, Row, StateView } from '../components/ui';
 import { selectConversations } from '../store/conversations';
@@ -10,11 +11,11 @@ import { selectIsLoaded } from '../store/records';
 import { dayLabel } from '../text/labels';
 
 interface Props {
-  /** With no id, a new chat. */
-  onChat: (conversationId?: string) => void;
+  onChat: (conversationId: string) => void;
+  onNewChat: (starter?: string) => void;
 }
 
-export default function ChatsScreen({ onChat }: Props) {
+export default function ChatsScreen({ onChat, onNewChat }: Props) {
   const conversations = useAppSelector(selectConversations);
   const isLoaded = useAppSelector(state =>
     selectIsLoaded(state, 'conversations', 'messages'),
@@ -27,7 +28,7 @@ export default function ChatsScreen({ onChat }: Props) {
       footer={
         <>
           <ServerNotice engine="tutor" />
-          <Button glyph={Plus} label="New chat" onPress={onChat} />
+          <Button glyph={Plus} label="New chat" onPress={onNewChat} />
         </>
       }
     >
@@ -35,11 +36,13 @@ export default function ChatsScreen({ onChat }: Props) {
         items={isLoaded ? conversations : []}
         keyOf={chat => chat.id}
         captionOf={chat => dayLabel(chat.updatedAt)}
+        header={<RolePlays onStart={onNewChat} />}
         renderRow={chat => (
           <Row
             glyph={MessageCircle}
             label={chat.title}
-            lines={2}
+            description={chat.about}
+            lines={1}
             onPress={() => onChat(chat.id)}
             onMenu={() => openMenu(chat)}
           />
@@ -48,6 +51,7 @@ export default function ChatsScreen({ onChat }: Props) {
           isLoaded ? (
             <StateView
               glyph={MessageCircle}
+              title="Your language tutor"
               message="Ask about grammar, have a sentence corrected, or rehearse a conversation."
             />
           ) : (

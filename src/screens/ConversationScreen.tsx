@@ -17,17 +17,20 @@ interface Props {
   /** With none, a new chat. */
   conversationId?: string;
   about?: string;
+  /** What the composer holds at first. */
+  starter?: string;
   onBack: () => void;
 }
 
 export default function ConversationScreen({
   conversationId: givenId,
   about,
+  starter = '',
   onBack,
 }: Props) {
   const dispatch = useAppDispatch();
   const [conversationId] = useState(() => givenId ?? newRecord().id);
-  const [draft, setDraft] = useLimitedText(LIMITS.userMessage);
+  const [draft, setDraft] = useLimitedText(LIMITS.userMessage, starter);
   const conversation = useAppSelector(state =>
     selectConversation(state, conversationId),
   );
@@ -37,7 +40,7 @@ export default function ConversationScreen({
   const reply = useAppSelector(state => state.tutor.replies[conversationId]);
   const isSpeaking = useAppSelector(state => !!state.status.speaking);
 
-  useDiscardGuard(!!draft.trim());
+  useDiscardGuard(!!draft.trim() && draft !== starter);
   useEffect(
     () => () => {
       dispatch(stopReply(conversationId));
@@ -83,7 +86,7 @@ export default function ConversationScreen({
           about={conversation.about}
         />
       ) : (
-        <ChatOpening about={about} onStart={setDraft} />
+        <ChatOpening about={about} draft={draft} onStart={setDraft} />
       )}
     </Page>
   );

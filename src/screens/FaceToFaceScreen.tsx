@@ -41,7 +41,7 @@ export default function FaceToFaceScreen({ onBack }: Props) {
   };
 
   return (
-    <Page title="Face to face" onBack={onBack}>
+    <Page floatsToast title="Face to face" onBack={onBack}>
       <ServerNotice engine="translate" />
       <MicrophoneNotice />
       <Half side="far" upsideDown={isTurned}>

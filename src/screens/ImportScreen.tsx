@@ -1,7 +1,7 @@
 import { cardFileFormat, type CardFile } from '../cards/files/cardFile';
 import ImportPreview from '../components/cards/ImportPreview';
 import ImportSources from '../components/cards/ImportSources';
-import { Button, Notice, Page } from '../components/ui';
+import { Button, ButtonRow, Notice, Page } from '../components/ui';
 import { useOpenedFile } from '../hooks/useOpenedFile';
 import { useUsualPair } from '../hooks/useUsualPair';
 import { openClipboard, openFile } from '../store/files';
@@ -26,19 +26,19 @@ export default function ImportScreen({ onBack }: Props) {
       title="Import cards"
       onBack={onBack}
       footer={
-        <>
+        <ButtonRow>
+          <Button
+            kind="neutral"
+            label="Paste"
+            disabled={isBusy}
+            onPress={() => open(openClipboard(format))}
+          />
           <Button
             label="Choose a file"
             busy={isBusy}
             onPress={() => open(openFile(format))}
           />
-          <Button
-            kind="tinted"
-            label="Paste"
-            disabled={isBusy}
-            onPress={() => open(openClipboard(format))}
-          />
-        </>
+        </ButtonRow>
       }
     >
       {refusal && <Notice tone="danger" message={refusal} />}

@@ -102,7 +102,7 @@ export default function LanguagePickerScreen({
             onPress={() => pick(code)}
           >
             <RowContent label={sourceLabel(code)}>
-              <AppText tone="secondary" style={styles.description}>
+              <AppText tone="secondary" tight style={styles.description}>
                 {description}
               </AppText>
               {code === selected && <Icon glyph={Check} tone="accent" />}

@@ -2,12 +2,11 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
+  ButtonRow,
   GroupedList,
-  Inline,
   Page,
   Row,
   StateView,
@@ -23,7 +22,6 @@ import {
 } from '../store/passages';
 import { selectIsLoaded } from '../store/records';
 import { dayLabel } from '../text/labels';
-import { space } from '../theme';
 import type { Passage } from '../types/passage';
 
 interface Props {
@@ -56,6 +54,7 @@ export default function PassagesScreen({
     };
     return (
       <Row
+        glyph={passage.level ? BookOpen : FileText}
         label={title}
         description={passageFacts(passage)}
         lines={2}
@@ -63,7 +62,7 @@ export default function PassagesScreen({
         onMenu={() => sheets.menu(title, [remove])}
       >
         {attempt && (
-          <AppText variant="strong" tone="accent">
+          <AppText variant="strong" tone="accent" tight>
             {scoreLabel(attempt)}
           </AppText>
         )}
@@ -77,21 +76,15 @@ export default function PassagesScreen({
       title="Read & Respond"
       onBack={onBack}
       footer={
-        <Inline wrap style={styles.buttons}>
+        <ButtonRow>
           <Button
             kind="neutral"
             glyph={FileText}
             label="My text"
             onPress={onOwnText}
-            style={styles.button}
           />
-          <Button
-            glyph={Plus}
-            label="New passage"
-            onPress={onNewPassage}
-            style={styles.button}
-          />
-        </Inline>
+          <Button glyph={Plus} label="New passage" onPress={onNewPassage} />
+        </ButtonRow>
       }
     >
       <GroupedList
@@ -103,6 +96,7 @@ export default function PassagesScreen({
           isLoaded ? (
             <StateView
               glyph={BookOpen}
+              title="Stories from your words"
               message="Get a short story at your level, written round the words in your cards."
             />
           ) : (
@@ -113,8 +107,3 @@ export default function PassagesScreen({
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { rowGap: space.sm },
-  button: { flexGrow: 1 },
-});

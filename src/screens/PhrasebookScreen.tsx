@@ -1,8 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import LanguagePill from '../components/common/LanguagePill';
 import SaveForOffline from '../components/phrasebook/SaveForOffline';
+import Situations from '../components/phrasebook/Situations';
 import {
   GroupedList,
   IconButton,
@@ -21,6 +23,7 @@ import {
   selectPhrasebook,
 } from '../store/phrasebook';
 import { search, searchIndexer } from '../text/search';
+import { space } from '../theme';
 import type { SavedPhrase } from '../types/phrasebook';
 
 interface Props {
@@ -82,15 +85,19 @@ export default function PhrasebookScreen({ onPhrase, onBack }: Props) {
       }
     >
       <GroupedList
+        key={query}
         items={search(index, query)}
         keyOf={entry => entry.english}
         captionOf={entry => entry.situation}
         header={
           query ? undefined : (
-            <SaveForOffline
-              target={target}
-              saved={index.filter(({ item }) => item.saved).length}
-            />
+            <View style={styles.header}>
+              <SaveForOffline
+                target={target}
+                saved={index.filter(({ item }) => item.saved).length}
+              />
+              <Situations onChoose={setQuery} />
+            </View>
           )
         }
         renderRow={({ english, saved }) =>
@@ -115,3 +122,7 @@ export default function PhrasebookScreen({ onPhrase, onBack }: Props) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingTop: space.sm },
+});

@@ -1,10 +1,8 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet } from 'react-native';
 import QuestionRun from '../components/quiz/QuestionRun';
-import Outcome from '../components/study/Outcome';
 import { AppText, IconButton, Panel, useSheets } from '../components/ui';
-import { scoreLabel, scoreOf } from '../reading/score';
+import { scoreLabel } from '../reading/score';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { saveAttempt, selectPassage, selectQuestions } from '../store/passages';
 
@@ -24,17 +22,6 @@ export default function QuestionsScreen({ passageId, onBack }: Props) {
       render: () => <AppText variant="large">{body}</AppText>,
     });
 
-  const renderSummary = (answers: number[]) => {
-    const result = scoreOf(questions, answers);
-    const message =
-      result.score === result.total
-        ? 'Every answer was right.'
-        : 'Read the passage once more, then try again.';
-    return (
-      <Outcome glyph={Trophy} title={scoreLabel(result)} message={message} />
-    );
-  };
-
   return (
     <QuestionRun
       title="Questions"
@@ -53,7 +40,14 @@ export default function QuestionsScreen({ passageId, onBack }: Props) {
           </AppText>
         </Panel>
       )}
-      renderSummary={renderSummary}
+      labelOf={({ prompt }) => prompt}
+      describeScore={result => ({
+        title: scoreLabel(result),
+        message:
+          result.score === result.total
+            ? 'Every answer was right.'
+            : 'Read the passage once more, then try again.',
+      })}
       onAnswered={answers => dispatch(saveAttempt(passageId, answers))}
       againLabel="Retry"
       onBack={onBack}

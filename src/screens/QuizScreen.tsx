@@ -1,9 +1,8 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import QuestionRun from '../components/quiz/QuestionRun';
-import QuizMinimum from '../components/study/QuizMinimum';
 import QuizPrompt from '../components/study/QuizPrompt';
-import QuizSummary from '../components/study/QuizSummary';
-import { Page } from '../components/ui';
+import { Page, StateView } from '../components/ui';
 import { useAppDispatch } from '../store/hooks';
 import { drawQuiz } from '../store/study';
 
@@ -20,7 +19,12 @@ export default function QuizScreen({ deckId, onBack }: Props) {
   if (questions.length === 0) {
     return (
       <Page title="Quiz" onBack={onBack}>
-        <QuizMinimum onBack={onBack} />
+        <StateView
+          glyph={ListChecks}
+          title="Add at least 4 cards to quiz"
+          message="The choices are the backs of other cards, so the four need the same language pair and different backs."
+          action={{ label: 'Back to cards', onPress: onBack }}
+        />
       </Page>
     );
   }
@@ -29,9 +33,11 @@ export default function QuizScreen({ deckId, onBack }: Props) {
       title="Quiz"
       questions={questions}
       renderPrompt={({ card }) => <QuizPrompt card={card} />}
-      renderSummary={answers => (
-        <QuizSummary questions={questions} answers={answers} />
-      )}
+      labelOf={({ card }) => card.front}
+      describeScore={({ score, total }) => ({
+        title: `${score}/${total} correct`,
+        message: 'A quiz leaves your schedule as it was.',
+      })}
       againLabel="New quiz"
       onAgain={() => setQuestions(draw())}
       onBack={onBack}

@@ -11,7 +11,11 @@ export default function ScanScreen() {
   const step = useAppSelector(state => state.scan.step);
   const hasNoCamera = access === 'denied' || access === 'unavailable';
   return (
-    <TabPage fixed title="Scan">
+    <TabPage
+      fixed
+      title="Scan"
+      floatsToast={step.name === 'aiming' && !hasNoCamera}
+    >
       {hasNoCamera && step.name === 'aiming' ? (
         <NoCamera reason={access} />
       ) : (

@@ -2,7 +2,7 @@ export const light = {
   ground: '#F4F5F7',
   card: '#FFFFFF',
   field: '#E9EAEE',
-  /** Sheets and popovers, which must stand out from a dimmed card. */
+  /** Popovers and the chosen segment, which must stand out from a card. */
   raised: '#FFFFFF',
   hairline: '#D5D7DD',
   /** Switch and slider tracks. */
@@ -10,7 +10,7 @@ export const light = {
   text: '#1B1C1F',
   secondary: '#5F6066',
   accent: '#0B7A43',
-  accentTint: '#E7F4ED',
+  accentTint: '#DEF1E6',
   onAccent: '#FFFFFF',
   danger: '#C0261D',
   dangerTint: '#FCEBEA',
@@ -28,7 +28,7 @@ export const dark: Palette = {
   ground: '#000000',
   card: '#141416',
   field: '#1D1D20',
-  raised: '#29292D',
+  raised: '#2F2F34',
   hairline: '#36363B',
   track: '#66666D',
   text: '#FFFFFF',

@@ -33,3 +33,9 @@ export const typeScale = {
 };
 
 export type TypeVariant = keyof typeof typeScale;
+
+/** The largest size that the system's text setting may raise any type to, so that words stay whole. */
+const LARGEST_TYPE = 36;
+
+export const maxScaleOf = (variant: TypeVariant) =>
+  LARGEST_TYPE / typeScale[variant].fontSize;

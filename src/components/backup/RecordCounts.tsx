@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { RecordKind } from '../../types/records';
-import Figures from '../practice/Figures';
+import Figures from '../common/Figures';
 import { Caption, Panel } from '../ui';
 
 /** The kinds that people think in; the others are parts of these. */

@@ -1,9 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { standingOf } from '../../cards/labels';
 import { useCardMenu } from '../../hooks/useCardMenu';
 import { useLinks } from '../../hooks/useLinks';
-import { space } from '../../theme';
 import type { Card } from '../../types/card';
 import { AppText, Row } from '../ui';
 
@@ -23,19 +21,9 @@ export default memo(function CardRow({ card, now }: Props) {
       onPress={() => editCard(card)}
       onMenu={useCardMenu(card)}
     >
-      <AppText
-        variant="caption"
-        tone={tone}
-        maxFontSizeMultiplier={1.3}
-        style={styles.standing}
-      >
+      <AppText variant="caption" tone={tone} tight>
         {label}
       </AppText>
     </Row>
   );
-});
-
-const styles = StyleSheet.create({
-  // The menu button beside it brings its own margin.
-  standing: { marginRight: -space.lg },
 });

@@ -16,7 +16,7 @@ import { excerpt } from '../../text/fit';
 import { countLabel, numberLabel, pairLabel } from '../../text/labels';
 import { space } from '../../theme';
 import type { CardContent } from '../../types/card';
-import StepMeter from '../study/StepMeter';
+import StepMeter from '../common/StepMeter';
 import {
   Button,
   Group,

@@ -7,8 +7,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { modeChosen } from '../../store/slices/study';
 import { space } from '../../theme';
 import type { Card } from '../../types/card';
-import Figures from '../practice/Figures';
-import { Button, Inline, Panel, Segments } from '../ui';
+import Figures from '../common/Figures';
+import { Button, ButtonRow, Panel, Segments } from '../ui';
 
 const MODES = [
   { value: 'flip', label: 'Flip' },
@@ -50,28 +50,23 @@ export default memo(function StudyLauncher({
         value={mode}
         onChange={next => dispatch(modeChosen(next))}
       />
-      <Inline wrap style={styles.buttons}>
+      <ButtonRow>
         <Button
           glyph={Play}
           label={due.length > 0 ? 'Study' : 'Free practice'}
           onPress={onStudy}
-          style={styles.study}
         />
         <Button
           glyph={ListChecks}
           kind="tinted"
           label="Quiz"
           onPress={onQuiz}
-          style={styles.quiz}
         />
-      </Inline>
+      </ButtonRow>
     </Panel>
   );
 });
 
 const styles = StyleSheet.create({
   panel: { gap: space.md },
-  buttons: { rowGap: space.sm },
-  study: { flexGrow: 3 },
-  quiz: { flexGrow: 1 },
 });

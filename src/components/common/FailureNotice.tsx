@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import type { Toast } from '../../store/slices/toast';
-import { AppText, Button, Notice } from '../ui';
+import { Button, Notice } from '../ui';
 
 interface Props {
   failure: Toast;
@@ -11,12 +11,11 @@ interface Props {
 /** A failed call, shown in place of its answer. */
 export default memo(function FailureNotice({ failure, onRetry }: Props) {
   return (
-    <Notice glyph={TriangleAlert} message={failure.message}>
-      {!!failure.detail && (
-        <AppText variant="small" tone="warning">
-          {failure.detail}
-        </AppText>
-      )}
+    <Notice
+      glyph={TriangleAlert}
+      message={failure.message}
+      detail={failure.detail}
+    >
       {onRetry && <Button label="Retry" onPress={onRetry} />}
     </Notice>
   );

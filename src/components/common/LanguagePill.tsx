@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { useLinks, type LanguageRequest } from '../../hooks/useLinks';
 import { sourceLabel } from '../../text/labels';
 import { corner, space, themedStyles } from '../../theme';
@@ -10,22 +11,30 @@ export default memo(function LanguagePill(request: LanguageRequest) {
   const styles = useStyles();
   const { pickLanguage } = useLinks();
   const name = sourceLabel(request.selected);
+  const [language, variety] = name.split(/ \(|\)/);
   return (
     <Tappable
       aria-label={`${request.title}: ${name}`}
       onPress={() => pickLanguage(request)}
       style={styles.pill}
     >
-      <AppText
-        variant="strong"
-        centred
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        style={styles.name}
-      >
-        {name}
-      </AppText>
-      <Icon glyph={ChevronDown} tone="secondary" size={16} />
+      <View style={styles.name}>
+        <AppText variant="strong" tight numberOfLines={1} adjustsFontSizeToFit>
+          {language}
+        </AppText>
+        {!!variety && (
+          <AppText
+            variant="caption"
+            tone="secondary"
+            centred
+            tight
+            style={styles.variety}
+          >
+            {variety}
+          </AppText>
+        )}
+      </View>
+      <Icon glyph={ChevronDown} tone="secondary" size={14} />
     </Tappable>
   );
 });
@@ -42,4 +51,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.field,
   },
   name: { flexShrink: 1 },
+  variety: { marginTop: -space.xs },
 }));

@@ -60,12 +60,7 @@ export default memo(function TalkBar({
         style={[styles.talk, { backgroundColor }]}
       >
         <Icon glyph={Mic} tone={ink} size={24} />
-        <AppText
-          variant="title"
-          tone={ink}
-          maxFontSizeMultiplier={1.3}
-          style={styles.name}
-        >
+        <AppText variant="title" tone={ink} tight style={styles.name}>
           {nativeName}
         </AppText>
       </Tappable>

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   window: { flexGrow: 1, minHeight: 56 },
   content: { flexGrow: 1, justifyContent: 'flex-end' },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  turns: { gap: space.md, paddingBottom: space.xs },
+  turns: { gap: space.md, padding: space.xs },
 });

@@ -9,12 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import type { Turn } from '../../store/slices/faceToFace';
 import { corner, space, TAP_TARGET, themedStyles } from '../../theme';
 import NoVoiceHint from '../common/NoVoiceHint';
-import { AppText, Icon, Spinner, Tappable } from '../ui';
-
-/** Past this, the largest type would not fit half a screen. */
-const LONG_TURN = 60;
-/** The largest type would break such a word in two. */
-const LONG_WORD = /\p{Ll}{16}/u;
+import { AppText, Icon, Spinner, Tappable, variantFor } from '../ui';
 
 interface Props {
   turn: Turn;
@@ -32,10 +27,6 @@ export default memo(function TurnView({ turn, lang, isLatest }: Props) {
   const isOwn = turn.sourceLang === lang;
   const text = isOwn ? sourceText : translatedText;
   const canReplay = status === 'done' && speech.hasVoice && !isDictating;
-  const isLong =
-    Math.max(sourceText.length, translatedText.length) > LONG_TURN ||
-    LONG_WORD.test(translatedText);
-  const latestVariant = isLong ? 'heading' : 'display';
   const style = isOwn ? styles.said : styles.heard;
 
   const words = isOwn ? (
@@ -44,7 +35,7 @@ export default memo(function TurnView({ turn, lang, isLatest }: Props) {
     <>
       <View style={styles.texts}>
         <AppText
-          variant={isLatest ? latestVariant : 'large'}
+          variant={isLatest ? variantFor(sourceText, translatedText) : 'large'}
           tone={isLatest ? 'text' : 'secondary'}
         >
           {text || '…'}
@@ -83,7 +74,8 @@ const useStyles = themedStyles(colors => ({
     minHeight: TAP_TARGET,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    borderRadius: corner.xl,
+    borderRadius: corner.lg,
+    borderBottomRightRadius: space.xs,
     backgroundColor: colors.bubble,
   },
   heard: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -1,5 +1,7 @@
 import { languageName, type LanguageCode } from '@wayword/contract/languages';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
+import Luggage from 'lucide-react-native/icons/luggage';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,9 +10,8 @@ import { PHRASES } from '../../phrasebook/situations';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { pausePhrasebook, savePhrasebook } from '../../store/phrasebook';
 import { selectHasVoice } from '../../store/speech';
-import { space } from '../../theme';
 import ServerNotice from '../common/ServerNotice';
-import { AppText, Button, Meter, Notice, Panel } from '../ui';
+import { AppText, Button, IconTile, Inline, Meter, Notice, Panel } from '../ui';
 
 interface Props {
   target: LanguageCode;
@@ -31,10 +32,13 @@ export default memo(function SaveForOffline({ target, saved }: Props) {
     ? `${saved} of ${PHRASES.length} phrases saved`
     : `${PHRASES.length} phrases for your trip`;
   return (
-    <Panel style={styles.panel}>
-      <AppText variant="strong">
-        {isComplete ? 'Ready with no connection' : progress}
-      </AppText>
+    <Panel>
+      <Inline>
+        <IconTile glyph={isComplete ? CircleCheck : Luggage} />
+        <AppText variant="strong" style={styles.title}>
+          {isComplete ? 'Ready with no connection' : progress}
+        </AppText>
+      </Inline>
       <AppText variant="small" tone="secondary">
         These phrases are machine-translated. Have vital ones, such as
         allergies, checked by a speaker.
@@ -72,5 +76,5 @@ export default memo(function SaveForOffline({ target, saved }: Props) {
 });
 
 const styles = StyleSheet.create({
-  panel: { marginTop: space.sm },
+  title: { flex: 1 },
 });

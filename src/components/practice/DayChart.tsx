@@ -6,7 +6,7 @@ import { countLabel } from '../../text/labels';
 import { space, themedStyles } from '../../theme';
 import { AppText, Inline, Panel } from '../ui';
 
-const TALLEST_BAR = 64;
+const TALLEST_BAR = 80;
 const SHORTEST_BAR = 4;
 
 interface Props {

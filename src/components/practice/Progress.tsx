@@ -12,7 +12,7 @@ import { useRecordsInView } from '../../hooks/useRecordsInView';
 import type { Card } from '../../types/card';
 import { Panel, StateView } from '../ui';
 import DayChart from './DayChart';
-import Figures from './Figures';
+import Figures from '../common/Figures';
 
 interface Props {
   cards: Card[];

@@ -1,14 +1,21 @@
 import { useState, type ReactNode } from 'react';
-import QuizChoices from '../study/QuizChoices';
-import StepMeter from '../study/StepMeter';
-import { Button, Page } from '../ui';
+import StepMeter from '../common/StepMeter';
+import { Button, ButtonRow, Page } from '../ui';
+import AnswerList from './AnswerList';
+import Choices from './Choices';
+import Scorecard from './Scorecard';
 
 interface Props<Question> {
   title: string;
   trailing?: ReactNode;
   questions: Question[];
   renderPrompt: (question: Question) => ReactNode;
-  renderSummary: (answers: number[]) => ReactNode;
+  /** What the list under the score calls a question. */
+  labelOf: (question: Question) => string;
+  describeScore: (result: { score: number; total: number }) => {
+    title: string;
+    message: string;
+  };
   /** Called with the last answer, before the score is asked for. */
   onAnswered?: (answers: number[]) => void;
   againLabel: string;
@@ -22,7 +29,8 @@ export default function QuestionRun<
 >({
   questions,
   renderPrompt,
-  renderSummary,
+  labelOf,
+  describeScore,
   onAnswered,
   againLabel,
   onAgain,
@@ -31,11 +39,12 @@ export default function QuestionRun<
   const [answers, setAnswers] = useState<number[]>([]);
   const [position, setPosition] = useState(0);
   const question = questions[position];
+  const total = questions.length;
 
   const choose = (index: number) => {
     const all = [...answers, index];
     setAnswers(all);
-    if (all.length === questions.length) {
+    if (all.length === total) {
       onAnswered?.(all);
     }
   };
@@ -44,32 +53,42 @@ export default function QuestionRun<
     setPosition(0);
     onAgain?.();
   };
+  const answered = (rightly: boolean) =>
+    questions
+      .filter(
+        (each, index) => (each.correctIndex === answers[index]) === rightly,
+      )
+      .map(each => ({
+        label: labelOf(each),
+        description: each.choices[each.correctIndex],
+      }));
+  const right = answered(true);
 
   return (
     <Page
       // Each question starts scrolled to its top.
       key={position}
       {...titleBar}
-      toolbar={<StepMeter done={answers.length} total={questions.length} />}
+      toolbar={<StepMeter done={answers.length} total={total} />}
       footer={
         question ? (
           <Button
-            label={position + 1 < questions.length ? 'Next' : 'See score'}
+            label={position + 1 < total ? 'Next' : 'See score'}
             disabled={answers.length === position}
             onPress={() => setPosition(position + 1)}
           />
         ) : (
-          <>
-            <Button kind="tinted" label={againLabel} onPress={again} />
+          <ButtonRow>
+            <Button kind="neutral" label={againLabel} onPress={again} />
             <Button label="Done" onPress={titleBar.onBack} />
-          </>
+          </ButtonRow>
         )
       }
     >
       {question ? (
         <>
           {renderPrompt(question)}
-          <QuizChoices
+          <Choices
             choices={question.choices}
             correctIndex={question.correctIndex}
             chosenIndex={answers[position]}
@@ -77,7 +96,14 @@ export default function QuestionRun<
           />
         </>
       ) : (
-        renderSummary(answers)
+        <>
+          <Scorecard
+            share={right.length / total}
+            {...describeScore({ score: right.length, total })}
+          />
+          <AnswerList rows={answered(false)} wereMissed />
+          <AnswerList rows={right} />
+        </>
       )}
     </Page>
   );

@@ -2,7 +2,7 @@ import { languageName, type LanguageCode } from '@wayword/contract/languages';
 import { memo } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectOtherLanguage } from '../../store/settings';
-import { AppText, Button, Panel, useAnnouncement } from '../ui';
+import { AppText, Button, Panel, Revealed, useAnnouncement } from '../ui';
 
 interface Props {
   lang: LanguageCode;
@@ -14,13 +14,15 @@ export default memo(function AlreadyInTarget({ lang, onTarget }: Props) {
   const message = `Already in ${languageName(lang)}`;
   useAnnouncement(message);
   return (
-    <Panel>
-      <AppText variant="heading">{message}</AppText>
-      <Button
-        kind="tinted"
-        label={`Translate to ${languageName(other)}`}
-        onPress={() => onTarget(other)}
-      />
-    </Panel>
+    <Revealed>
+      <Panel>
+        <AppText variant="heading">{message}</AppText>
+        <Button
+          kind="tinted"
+          label={`Translate to ${languageName(other)}`}
+          onPress={() => onTarget(other)}
+        />
+      </Panel>
+    </Revealed>
   );
 });

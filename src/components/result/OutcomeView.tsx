@@ -4,9 +4,18 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Surface } from '../../store/slices/translate';
 import { runTranslation } from '../../store/translation';
-import { AppText, Button, Inline, Notice, Panel, Spinner } from '../ui';
+import {
+  AppText,
+  Button,
+  Inline,
+  Notice,
+  Panel,
+  Revealed,
+  Spinner,
+  variantFor,
+} from '../ui';
 import AlreadyInTarget from './AlreadyInTarget';
-import ResultCard, { resultVariant } from './ResultCard';
+import ResultCard from './ResultCard';
 
 interface Props {
   surface: Surface;
@@ -35,32 +44,36 @@ export default memo(function OutcomeView({ surface, onTarget }: Props) {
   }
   const { job, progress } = outcome;
   return (
-    <Panel>
-      {!!progress.text && (
-        <AppText variant={resultVariant(job.text)}>{progress.text}</AppText>
-      )}
-      {outcome.status === 'running' ? (
-        <Inline>
-          <Spinner label="Translating" />
-          <AppText tone="secondary">Translating…</AppText>
-        </Inline>
-      ) : (
-        <>
-          <Notice
-            message={
-              progress.text
-                ? 'This translation is incomplete.'
-                : "This text wasn't translated."
-            }
-          />
-          <Button
-            label="Retry"
-            kind="tinted"
-            disabled={!isOnline}
-            onPress={() => dispatch(runTranslation(surface, job, progress))}
-          />
-        </>
-      )}
-    </Panel>
+    <Revealed>
+      <Panel>
+        {!!progress.text && (
+          <AppText variant={variantFor(job.text, progress.text)}>
+            {progress.text}
+          </AppText>
+        )}
+        {outcome.status === 'running' ? (
+          <Inline>
+            <Spinner label="Translating" />
+            <AppText tone="secondary">Translating…</AppText>
+          </Inline>
+        ) : (
+          <>
+            <Notice
+              message={
+                progress.text
+                  ? 'This translation is incomplete.'
+                  : "This text wasn't translated."
+              }
+            />
+            <Button
+              label="Retry"
+              kind="tinted"
+              disabled={!isOnline}
+              onPress={() => dispatch(runTranslation(surface, job, progress))}
+            />
+          </>
+        )}
+      </Panel>
+    </Revealed>
   );
 });

@@ -2,7 +2,14 @@ import { languageName } from '@wayword/contract/languages';
 import { memo } from 'react';
 import type { Translation } from '../../types/translation';
 import Reading from '../common/Reading';
-import { AppText, Hairline, Panel, useAnnouncement } from '../ui';
+import {
+  AppText,
+  Hairline,
+  Panel,
+  Revealed,
+  useAnnouncement,
+  variantFor,
+} from '../ui';
 import TappableText from '../words/TappableText';
 import Meanings from './Meanings';
 import ResultActions from './ResultActions';
@@ -12,14 +19,6 @@ import SourceNote from './SourceNote';
 interface Props {
   result: Translation;
   wasDetected?: boolean;
-}
-
-/** Sized by the source, so that the type stays put while the translation arrives. */
-export function resultVariant(sourceText: string) {
-  if (sourceText.length <= 30) {
-    return 'display';
-  }
-  return sourceText.length <= 160 ? 'heading' : 'large';
 }
 
 export default memo(function ResultCard({ result, wasDetected }: Props) {
@@ -34,21 +33,23 @@ export default memo(function ResultCard({ result, wasDetected }: Props) {
   useAnnouncement(translatedText);
   return (
     <>
-      <Panel testID="result">
-        <SourceNote phrase={result} wasDetected={wasDetected} />
-        <AppText variant="smallStrong" tone="accent">
-          {languageName(targetLang)}
-        </AppText>
-        <TappableText
-          tokens={tokens ?? [{ text: translatedText, isWord: false }]}
-          variant={resultVariant(sourceText)}
-          sourceLang={targetLang}
-          targetLang={sourceLang}
-        />
-        <Reading text={reading} />
-        <Hairline />
-        <ResultActions result={result} />
-      </Panel>
+      <Revealed>
+        <Panel testID="result">
+          <SourceNote phrase={result} wasDetected={wasDetected} />
+          <AppText variant="smallStrong" tone="accent">
+            {languageName(targetLang)}
+          </AppText>
+          <TappableText
+            tokens={tokens ?? [{ text: translatedText, isWord: false }]}
+            variant={variantFor(sourceText, translatedText)}
+            sourceLang={targetLang}
+            targetLang={sourceLang}
+          />
+          <Reading text={reading} />
+          <Hairline />
+          <ResultActions result={result} />
+        </Panel>
+      </Revealed>
       <ResultTools phrase={result} />
       <Meanings phrase={result} />
     </>

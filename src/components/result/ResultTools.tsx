@@ -7,7 +7,7 @@ import { useLinks } from '../../hooks/useLinks';
 import { useSetting } from '../../hooks/useSetting';
 import { aboutText, isSingleWord } from '../../translate/phrases';
 import type { Phrase } from '../../types/translation';
-import { Chip, Inline } from '../ui';
+import { Revealed, Shortcuts } from '../ui';
 import BackTranslation from './BackTranslation';
 
 interface Props {
@@ -21,33 +21,39 @@ export default memo(function ResultTools({ phrase }: Props) {
   const [isChecking, setIsChecking] = useState(false);
   const isWorthReading =
     useSetting('nativeLang') !== sourceLang && !isSingleWord(phrase);
+  const reader = {
+    glyph: BookOpen,
+    label: 'Open in reader',
+    onPress: () => links.readText(sourceText, sourceLang),
+  };
   return (
     <>
-      <Inline wrap>
-        <Chip
-          glyph={Maximize2}
-          label="Show"
-          onPress={() => links.show(phrase)}
-        />
-        <Chip
-          glyph={Undo2}
-          label="Check"
-          onPress={() => setIsChecking(!isChecking)}
-        />
-        <Chip
-          glyph={MessageCircle}
-          label="Ask tutor"
-          onPress={() => links.askTutor(aboutText(sourceText, translatedText))}
-        />
-        {isWorthReading && (
-          <Chip
-            glyph={BookOpen}
-            label="Open in reader"
-            onPress={() => links.readText(sourceText, sourceLang)}
-          />
-        )}
-      </Inline>
-      {isChecking && <BackTranslation phrase={phrase} />}
+      <Shortcuts
+        items={[
+          {
+            glyph: Maximize2,
+            label: 'Show',
+            onPress: () => links.show(phrase),
+          },
+          {
+            glyph: Undo2,
+            label: 'Check',
+            onPress: () => setIsChecking(!isChecking),
+          },
+          {
+            glyph: MessageCircle,
+            label: 'Ask tutor',
+            onPress: () =>
+              links.askTutor(aboutText(sourceText, translatedText)),
+          },
+          ...(isWorthReading ? [reader] : []),
+        ]}
+      />
+      {isChecking && (
+        <Revealed>
+          <BackTranslation phrase={phrase} />
+        </Revealed>
+      )}
     </>
   );
 });

@@ -40,6 +40,7 @@ function NothingSaved({ list }: Props) {
     return (
       <StateView
         glyph={Star}
+        title="No favourites yet"
         message="Star a translation to keep it here."
         action={action}
       />
@@ -48,6 +49,7 @@ function NothingSaved({ list }: Props) {
   return historyEnabled ? (
     <StateView
       glyph={Clock}
+      title="Nothing here yet"
       message="What you translate will appear here."
       action={action}
     />
@@ -73,6 +75,10 @@ export default memo(function SavedItems({ list }: Props) {
   );
   const found = useMemo(() => search(listed, query), [listed, query]);
   const isHistory = list === 'inHistory';
+  // The search box goes with the last item, and must not filter out the next.
+  if (typed && listed.length === 0) {
+    setTyped('');
+  }
 
   const clearAll = async () => {
     const message = 'Favourites and cards stay. This cannot be undone.';

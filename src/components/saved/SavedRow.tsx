@@ -4,9 +4,8 @@ import Star from 'lucide-react-native/icons/star';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLinks } from '../../hooks/useLinks';
+import { useReopen } from '../../hooks/useReopen';
 import { copyText } from '../../store/clipboard';
-import { reopenTranslation } from '../../store/composer';
 import { removeFromList, toggleFavourite } from '../../store/history';
 import { useAppDispatch } from '../../store/hooks';
 import { excerpt } from '../../text/fit';
@@ -34,14 +33,10 @@ interface Props {
 export default memo(function SavedRow({ record, list }: Props) {
   const dispatch = useAppDispatch();
   const sheets = useSheets();
-  const { openTranslate } = useLinks();
+  const reopen = useReopen();
   const name = excerpt(record.sourceText, 60);
 
   const remove = () => dispatch(removeFromList(record, list));
-  const reopen = () => {
-    dispatch(reopenTranslation(record));
-    openTranslate();
-  };
   const openMenu = () =>
     sheets.menu(name, [
       {
@@ -64,7 +59,11 @@ export default memo(function SavedRow({ record, list }: Props) {
   return (
     <SwipeToDelete testID={`swipe ${name}`} onDelete={remove}>
       <View style={styles.row}>
-        <Tappable onPress={reopen} onLongPress={openMenu} style={styles.texts}>
+        <Tappable
+          onPress={() => reopen(record)}
+          onLongPress={openMenu}
+          style={styles.texts}
+        >
           <AppText tone="secondary" numberOfLines={2}>
             {record.sourceText}
           </AppText>

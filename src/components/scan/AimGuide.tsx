@@ -22,7 +22,7 @@ export default memo(function AimGuide() {
         <View key={index} style={[styles.corner, place]} />
       ))}
       <View style={styles.hint}>
-        <AppText variant="smallStrong" centred>
+        <AppText variant="smallStrong" centred tight>
           Point at a sign, menu or label
         </AppText>
       </View>

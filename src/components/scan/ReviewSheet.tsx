@@ -12,9 +12,6 @@ import ScanPair from './ScanPair';
 import ScanSheet from './ScanSheet';
 import UnreadNotice from './UnreadNotice';
 
-/** Past this, or two lines, the text gets more room. */
-const LONG_TEXT = 60;
-
 interface Props {
   review: Review;
 }
@@ -24,7 +21,6 @@ export default memo(function ReviewSheet({ review }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const sheets = useSheets();
-  const isLong = text.length > LONG_TEXT || text.split('\n').length > 2;
 
   const close = async () => {
     if (
@@ -53,7 +49,7 @@ export default memo(function ReviewSheet({ review }: Props) {
         autoCorrect={false}
         value={text}
         onChangeText={edited => dispatch(editScanText(text, edited))}
-        style={[styles.text, isLong && styles.longText]}
+        style={styles.text}
       />
       {hasUnreadLines && <UnreadNotice />}
       <ScanPair />
@@ -70,7 +66,6 @@ export default memo(function ReviewSheet({ review }: Props) {
 
 const useStyles = themedStyles(colors => ({
   text: { maxHeight: 146 },
-  longText: { minHeight: 124 },
   // The result's cards need the ground under them, out to the sheet's edges.
   result: {
     flexGrow: 1,

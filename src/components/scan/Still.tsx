@@ -32,7 +32,7 @@ export default memo(function Still({ uri }: Props) {
       </View>
       <Inline style={styles.bar}>
         <Spinner label={READING} />
-        <AppText variant="strong" style={styles.label}>
+        <AppText variant="strong" tight style={styles.label}>
           {uri ? `${READING}…` : 'Hold still…'}
         </AppText>
         <Button

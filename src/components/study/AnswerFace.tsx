@@ -5,7 +5,7 @@ import { Text } from 'react-native';
 import type { Sides } from '../../cards/sides';
 import { judgeAnswer, markSlips } from '../../cards/typedAnswer';
 import { themedStyles } from '../../theme';
-import { Hairline, Notice, useAnnouncement } from '../ui';
+import { Hairline, Notice, Revealed, useAnnouncement } from '../ui';
 import CardSide from './CardSide';
 
 const feedbackOn = (typed: string) =>
@@ -38,16 +38,18 @@ export default memo(function AnswerFace({ sides, typed }: Props) {
     <>
       <CardSide side={prompt} quiet />
       <Hairline />
-      <CardSide side={answer}>
-        {hasSlips
-          ? markSlips(typed, answer).map(({ text, isMissed }, index) => (
-              <Text key={index} style={isMissed && styles.missed}>
-                {text}
-              </Text>
-            ))
-          : undefined}
-      </CardSide>
-      {feedback && <Notice {...feedback} />}
+      <Revealed>
+        <CardSide side={answer}>
+          {hasSlips
+            ? markSlips(typed, answer).map(({ text, isMissed }, index) => (
+                <Text key={index} style={isMissed && styles.missed}>
+                  {text}
+                </Text>
+              ))
+            : undefined}
+        </CardSide>
+        {feedback && <Notice {...feedback} />}
+      </Revealed>
     </>
   );
 });

@@ -4,10 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Side } from '../../cards/sides';
 import { space } from '../../theme';
 import Reading from '../common/Reading';
-import { AppText, directionOf } from '../ui';
-
-/** Longer texts, and words that would break, get smaller type. */
-const IS_LONG = /^[^]{48}|\S{16}/;
+import { AppText, directionOf, variantFor } from '../ui';
 
 interface Props {
   side: Side;
@@ -18,14 +15,17 @@ interface Props {
 }
 
 export default memo(function CardSide({ side, quiet, children }: Props) {
-  const prominent = IS_LONG.test(side.text) ? 'heading' : 'display';
   return (
     <View style={styles.side}>
-      <AppText variant="smallStrong" tone="secondary" centred>
+      <AppText
+        variant="smallStrong"
+        tone={quiet ? 'secondary' : 'accent'}
+        centred
+      >
         {languageName(side.lang)}
       </AppText>
       <AppText
-        variant={quiet ? 'large' : prominent}
+        variant={quiet ? 'large' : variantFor(side.text)}
         accessibilityLanguage={side.lang}
         style={[directionOf(side.text), styles.centred]}
       >

@@ -38,11 +38,11 @@ export default memo(function RatingButtons({ card }: Props) {
             onPress={() => dispatch(rateCard(card.id, rating))}
             style={[styles.button, { backgroundColor: colors[ground] }]}
           >
-            <AppText variant="strong" tone={ink} centred>
+            <AppText variant="strong" tone={ink} centred tight>
               {rating}
             </AppText>
             {!isPractice && (
-              <AppText variant="small" tone={ink} centred>
+              <AppText variant="small" tone={ink} centred tight>
                 {interval}
               </AppText>
             )}

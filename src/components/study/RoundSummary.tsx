@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo } from 'react';
 import { inDeck } from '../../cards/decks';
 import { streakOf } from '../../cards/progress';
@@ -9,9 +8,9 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { roundStarted } from '../../store/slices/study';
 import { startRound } from '../../store/study';
 import { countLabel } from '../../text/labels';
-import Figures from '../practice/Figures';
-import { Button } from '../ui';
-import Outcome from './Outcome';
+import Figures from '../common/Figures';
+import Scorecard from '../quiz/Scorecard';
+import { Button, ButtonRow } from '../ui';
 import StudyPage from './StudyPage';
 
 function whatIsNext(due: number, missed: number, isPractice: boolean) {
@@ -48,16 +47,10 @@ export default memo(function RoundSummary({ onBack }: Props) {
     <StudyPage
       onBack={onBack}
       footer={
-        <>
-          {due > 0 && (
-            <Button
-              label="Next round"
-              onPress={() => dispatch(startRound(deckId))}
-            />
-          )}
+        <ButtonRow>
           {missed.length > 0 && (
             <Button
-              kind="tinted"
+              kind="neutral"
               label="Practise missed cards"
               onPress={practiseMissed}
             />
@@ -67,11 +60,17 @@ export default memo(function RoundSummary({ onBack }: Props) {
             label="Done"
             onPress={onBack}
           />
-        </>
+          {due > 0 && (
+            <Button
+              label="Next round"
+              onPress={() => dispatch(startRound(deckId))}
+            />
+          )}
+        </ButtonRow>
       }
     >
-      <Outcome
-        glyph={CircleCheck}
+      <Scorecard
+        share={reviews.length && 1 - missed.length / reviews.length}
         title="Round complete"
         message={`${whatIsNext(due, missed.length, isPractice)} Your streak is ${countLabel(streak, 'day')}.`}
       >
@@ -82,7 +81,7 @@ export default memo(function RoundSummary({ onBack }: Props) {
             { label: 'Good', value: rated('Good').length, tone: 'accent' },
           ]}
         />
-      </Outcome>
+      </Scorecard>
     </StudyPage>
   );
 });

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { undoRating } from '../../store/study';
 import { IconButton, Page, type PageProps } from '../ui';
-import StepMeter from './StepMeter';
+import StepMeter from '../common/StepMeter';
 
 /** The frame of a round: its progress, and Undo. */
 export default memo(function StudyPage(

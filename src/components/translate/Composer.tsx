@@ -15,14 +15,14 @@ import {
 import { dictateDraft } from '../../store/dictation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { AppThunk } from '../../store/types';
-import { numberLabel } from '../../text/labels';
 import { space } from '../../theme';
-import { AppText, Button, IconButton, Inline, Panel, TextBox } from '../ui';
+import Counter from '../common/Counter';
+import { Button, IconButton, Inline, Panel, TextBox } from '../ui';
 import DictationControls from '../voice/DictationControls';
 import HeardText from '../voice/HeardText';
 import MicrophoneNotice from '../voice/MicrophoneNotice';
 
-/** Past this, the text gets smaller type and more room. */
+/** Past this, the text gets smaller type. */
 const LONG_TEXT = 70;
 
 function Entry({ draft }: { draft: string }) {
@@ -37,7 +37,7 @@ function Entry({ draft }: { draft: string }) {
         variant={isLong ? 'large' : 'lead'}
         value={draft}
         onChangeText={text => dispatch(editDraft(text))}
-        style={[styles.input, isLong && styles.longInput]}
+        style={styles.input}
       />
       {!!draft && (
         <View style={styles.clear}>
@@ -65,13 +65,7 @@ function Actions({ draft }: { draft: string }) {
   };
   return (
     <>
-      <AppText
-        variant="small"
-        tone={draft.length < LIMITS.text ? 'secondary' : 'danger'}
-        style={styles.counter}
-      >
-        {`${numberLabel(draft.length)} / ${numberLabel(LIMITS.text)}`}
-      </AppText>
+      <Counter length={draft.length} max={LIMITS.text} />
       <Inline wrap style={styles.actions}>
         <IconButton
           glyph={ClipboardPaste}
@@ -81,8 +75,8 @@ function Actions({ draft }: { draft: string }) {
         />
         <IconButton
           glyph={Mic}
-          tone="accent"
-          ground="accentTint"
+          tone={draft ? 'accent' : 'onAccent'}
+          ground={draft ? 'accentTint' : 'accent'}
           label="Mic"
           disabled={!isOnline}
           onPress={() => leaveKeyboardFor(dictateDraft())}
@@ -123,9 +117,7 @@ export default memo(function Composer() {
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', alignItems: 'flex-start' },
   input: { flex: 1, minHeight: 92, maxHeight: 208 },
-  longInput: { minHeight: 156 },
   clear: { marginTop: -space.sm, marginRight: -space.sm },
-  counter: { alignSelf: 'flex-end' },
   actions: { rowGap: space.sm },
   translate: { flexGrow: 1 },
 });

@@ -44,7 +44,7 @@ export default memo(function ChatComposer({
         <TextBox
           multiline
           label="Message"
-          placeholder="Ask about a word or a sentence"
+          placeholder="Ask your tutor"
           editable={isOnline}
           aria-disabled={!isOnline}
           value={draft}

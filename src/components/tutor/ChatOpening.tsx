@@ -1,41 +1,51 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { memo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSetting } from '../../hooks/useSetting';
 import { selectLatestForeignText } from '../../store/history';
 import { useAppSelector } from '../../store/hooks';
-import { space } from '../../theme';
 import { questionStarters, rolePlayStarters } from '../../tutor/starters';
-import { AppText, Caption, Chip, Inline } from '../ui';
+import { Caption, Chip, Inline, Notice, Scroller, StateView } from '../ui';
 import ChatSubject from './ChatSubject';
+
+const CAUTION =
+  'The tutor is an AI and can be wrong. Check anything that matters.';
 
 interface Props {
   about: string | undefined;
+  draft: string;
   onStart: (text: string) => void;
 }
 
 /** What an empty chat shows. */
-export default memo(function ChatOpening({ about, onStart }: Props) {
+export default memo(function ChatOpening({ about, draft, onStart }: Props) {
   const isOnline = useIsOnline();
   const latest = useAppSelector(selectLatestForeignText);
   const groups = {
     Ask: questionStarters(about ?? latest),
     'Role-play': rolePlayStarters(useSetting('learningLang')),
   };
+  // A starter takes the draft's place, so it may replace only another starter.
+  const hasTyped =
+    !!draft.trim() &&
+    !Object.values(groups)
+      .flat()
+      .some(({ text }) => text === draft);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      <View>
-        <AppText role="heading" variant="heading">
-          Ask your tutor
-        </AppText>
-        <AppText tone="secondary">
-          The tutor is an AI and can be wrong. Check anything that matters.
-        </AppText>
-      </View>
-      <ChatSubject about={about} />
+    <Scroller>
+      {about ? (
+        <>
+          <ChatSubject about={about} />
+          <Notice tone="accent" message={CAUTION} />
+        </>
+      ) : (
+        <StateView
+          glyph={GraduationCap}
+          title="What shall we work on?"
+          message={CAUTION}
+        />
+      )}
       {Object.entries(groups).map(([caption, starters]) => (
         <View key={caption}>
           <Caption>{caption}</Caption>
@@ -44,17 +54,13 @@ export default memo(function ChatOpening({ about, onStart }: Props) {
               <Chip
                 key={label}
                 label={label}
-                disabled={!isOnline}
+                disabled={!isOnline || hasTyped}
                 onPress={() => onStart(text)}
               />
             ))}
           </Inline>
         </View>
       ))}
-    </ScrollView>
+    </Scroller>
   );
-});
-
-const styles = StyleSheet.create({
-  content: { gap: space.lg, padding: space.lg, paddingTop: space.xxl },
 });

@@ -1,3 +1,4 @@
+import { isRightToLeft } from '@wayword/contract/scripts';
 import type { MarkedToken, Token } from 'marked';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -42,7 +43,10 @@ function Block({ token }: { token: MarkedToken }): ReactNode {
       return <View style={styles.quote}>{renderBlocks(token.tokens)}</View>;
     case 'list':
       return token.items.map((item, index) => (
-        <View key={index} style={styles.row}>
+        <View
+          key={index}
+          style={[styles.row, isRightToLeft(item.text) && styles.reversed]}
+        >
           <AppText tone="secondary">
             {token.ordered ? `${Number(token.start) + index}.` : '•'}
           </AppText>
@@ -75,6 +79,7 @@ const styles = StyleSheet.create({
   del: { textDecorationLine: 'line-through' },
   quote: { gap: space.sm, paddingLeft: space.md },
   row: { flexDirection: 'row', gap: space.sm },
+  reversed: { flexDirection: 'row-reverse' },
   item: { flexShrink: 1, gap: space.xs },
   cell: { width: 120, flexShrink: 1 },
 });

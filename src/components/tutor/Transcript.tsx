@@ -12,7 +12,6 @@ import TutorMessage from './TutorMessage';
 
 /** Follows a growing reply only while the reader is at the bottom. */
 const FOLLOW_AT_BOTTOM = {
-  startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.1,
   animateAutoScrollToBottom: false,
 };
@@ -49,6 +48,7 @@ export default memo(function Transcript({ messages, reply, about }: Props) {
     <FlashList
       ref={list}
       data={items}
+      initialScrollIndex={countAtOpening - 1}
       keyExtractor={item => (typeof item === 'string' ? 'reply' : item.id)}
       ListHeaderComponent={<ChatSubject about={about} />}
       maintainVisibleContentPosition={FOLLOW_AT_BOTTOM}

@@ -13,6 +13,8 @@ const KINDS = {
   danger: { ground: 'dangerTint', ink: 'danger' },
 } as const;
 
+const DISABLED = { ground: 'field', ink: 'track' } as const;
+
 interface Props {
   label: string;
   onPress: () => void;
@@ -33,7 +35,7 @@ export default memo(function Button({
   style,
 }: Props) {
   const colors = useColors();
-  const { ground, ink } = KINDS[kind];
+  const { ground, ink } = disabled ? DISABLED : KINDS[kind];
   return (
     <Tappable
       aria-label={label}
@@ -63,6 +65,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: corner.md,
+    // Its colours show that it is disabled, and its spinner that it is busy.
+    opacity: 1,
   },
   label: { flexShrink: 1 },
 });

@@ -1,10 +1,10 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { corner, space, themedStyles } from '../../theme';
 import AppText from './AppText';
 import TextBox, { type TextBoxProps } from './TextBox';
 
-export interface FieldProps extends TextBoxProps {
+export interface FieldProps extends Omit<TextBoxProps, 'onFocus'> {
   error?: string;
   help?: string;
 }
@@ -14,9 +14,11 @@ export default memo(function Field({
   error,
   help,
   style,
+  onBlur,
   ...input
 }: FieldProps) {
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   const note = error ?? help;
   return (
     <View style={styles.field}>
@@ -26,7 +28,17 @@ export default memo(function Field({
       <TextBox
         {...input}
         accessibilityHint={note}
-        style={[styles.box, !!error && styles.invalid, style]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+          style,
+        ]}
       />
       {!!note && (
         <AppText
@@ -50,5 +62,6 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.field,
     backgroundColor: colors.field,
   },
+  focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
 }));

@@ -22,9 +22,9 @@ export default memo(function GroupCell({ isFirst, isLast, children }: Props) {
 
 const useStyles = themedStyles(colors => ({
   cell: { overflow: 'hidden', backgroundColor: colors.card },
-  first: { borderTopLeftRadius: corner.md, borderTopRightRadius: corner.md },
+  first: { borderTopLeftRadius: corner.xl, borderTopRightRadius: corner.xl },
   last: {
-    borderBottomLeftRadius: corner.md,
-    borderBottomRightRadius: corner.md,
+    borderBottomLeftRadius: corner.xl,
+    borderBottomRightRadius: corner.xl,
   },
 }));

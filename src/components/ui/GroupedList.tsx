@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import Caption from './Caption';
 import GroupCell from './GroupCell';
+import Scroller from './Scroller';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -31,12 +32,20 @@ export default function GroupedList<Item>({
     const item = items[index];
     return item === undefined ? undefined : (captionOf?.(item) ?? '');
   };
+  if (items.length === 0) {
+    // The list's own empty state can't fill the page.
+    return (
+      <Scroller style={styles.empty}>
+        {header}
+        {empty}
+      </Scroller>
+    );
+  }
   return (
     <FlashList
       data={items}
       keyExtractor={keyOf}
       ListHeaderComponent={header}
-      ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={LET_ROWS_SHIFT}
       keyboardShouldPersistTaps="handled"
@@ -61,5 +70,6 @@ export default function GroupedList<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingBottom: space.xxl },
+  empty: { paddingTop: 0 },
   groupStart: { paddingTop: space.md },
 });

@@ -9,6 +9,8 @@ import Inline from './Inline';
 
 interface Props {
   message: string;
+  /** A second line, for what the user can do. */
+  detail?: string;
   glyph?: Glyph;
   tone?: TintedTone;
   /** Runs from edge to edge, as a banner. */
@@ -20,6 +22,7 @@ interface Props {
 /** A message that stays in view for as long as it is true. */
 export default memo(function Notice({
   message,
+  detail,
   glyph = Info,
   tone = 'warning',
   flush,
@@ -36,9 +39,16 @@ export default memo(function Notice({
     >
       <Inline aria-live="polite">
         <Icon glyph={glyph} tone={tone} size={16} />
-        <AppText variant="small" tone={tone} style={styles.message}>
-          {message}
-        </AppText>
+        <View style={styles.texts}>
+          <AppText variant={detail ? 'smallStrong' : 'small'} tone={tone}>
+            {message}
+          </AppText>
+          {!!detail && (
+            <AppText variant="small" tone={tone}>
+              {detail}
+            </AppText>
+          )}
+        </View>
       </Inline>
       {children}
     </View>
@@ -53,5 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.md,
   },
   flush: { paddingVertical: space.sm, borderRadius: 0 },
-  message: { flex: 1 },
+  texts: { flex: 1 },
 });

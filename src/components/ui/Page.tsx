@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../../theme';
 import Banners from './Banners';
 import Hairline from './Hairline';
+import Scroller from './Scroller';
 import { IsSheetOpenContext } from './sheets/SheetProvider';
 import TitleBar, { type TitleBarProps } from './TitleBar';
 import Toaster from './Toaster';
@@ -17,14 +18,13 @@ export interface PageProps extends TitleBarProps {
   toolbar?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** For a page whose main button must not move when a toast comes. */
+  floatsToast?: boolean;
 }
 
-/** In a browser, a page with no control can be scrolled by keyboard only if it takes focus. */
-const KEYBOARD_STOP = Platform.select({ web: 0 as const });
-
-function PageToaster() {
+function PageToaster({ floats }: { floats?: boolean }) {
   const isUnderSheet = useContext(IsSheetOpenContext);
-  return useIsFocused() && !isUnderSheet && <Toaster />;
+  return useIsFocused() && !isUnderSheet && <Toaster floats={floats} />;
 }
 
 /** A screen's frame: header, banners, and content kept clear of insets and the keyboard. */
@@ -33,6 +33,7 @@ export default memo(function Page({
   fixed,
   toolbar,
   footer,
+  floatsToast,
   ...titleBar
 }: PageProps) {
   const styles = useStyles();
@@ -60,18 +61,10 @@ export default memo(function Page({
         <Banners />
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         <View style={styles.fill}>
-          {fixed ? (
-            children
-          ) : (
-            <ScrollView
-              tabIndex={KEYBOARD_STOP}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          <PageToaster />
+          <View style={styles.fill}>
+            {fixed ? children : <Scroller>{children}</Scroller>}
+          </View>
+          <PageToaster floats={floatsToast} />
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
@@ -82,12 +75,6 @@ export default memo(function Page({
 const useStyles = themedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: space.md,
-    padding: space.lg,
-    paddingTop: space.md,
-  },
   toolbar: {
     gap: space.sm,
     paddingHorizontal: space.lg,

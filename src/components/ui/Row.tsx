@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import RowContent, { type RowContentProps } from './RowContent';
@@ -25,7 +26,7 @@ export default memo(function Row({
       <Tappable
         onPress={() => onPress()}
         onLongPress={onMenu}
-        style={styles.main}
+        style={[styles.main, onMenu && styles.beforeMenu]}
       >
         <RowContent {...content}>
           {children === undefined && !onMenu ? (
@@ -50,4 +51,6 @@ export default memo(function Row({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   main: { flex: 1 },
+  // The menu button brings its own margin.
+  beforeMenu: { marginRight: -space.lg },
 });

@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import AppText from './AppText';
 import type { Glyph } from './Icon';
-import IconTile from './IconTile';
+import IconTile, { type TintedTone } from './IconTile';
 
 export interface RowContentProps {
   label: string;
   description?: string;
   glyph?: Glyph;
+  /** Of the icon's tile. */
+  tone?: TintedTone;
   danger?: boolean;
   /** Cuts the label and the description to this many lines each. */
   lines?: number;
@@ -22,12 +24,13 @@ export default memo(function RowContent({
   description,
   glyph,
   danger,
+  tone = danger ? 'danger' : 'accent',
   lines,
   children,
 }: RowContentProps) {
   return (
     <View style={styles.row}>
-      {glyph && <IconTile glyph={glyph} tone={danger ? 'danger' : 'accent'} />}
+      {glyph && <IconTile glyph={glyph} tone={tone} />}
       <View style={styles.texts}>
         <AppText
           variant="strong"

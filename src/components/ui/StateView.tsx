@@ -8,6 +8,7 @@ import IconTile, { type TintedTone } from './IconTile';
 import Spinner from './Spinner';
 
 interface Props {
+  title?: string;
   message: string;
   /** With none, a spinner shows. */
   glyph?: Glyph;
@@ -17,6 +18,7 @@ interface Props {
 
 /** An empty, loading, offline or error state: an icon, one sentence, one action. */
 export default memo(function StateView({
+  title,
   message,
   glyph,
   tone,
@@ -25,10 +27,17 @@ export default memo(function StateView({
   return (
     <View style={styles.state}>
       {glyph ? <IconTile glyph={glyph} tone={tone} large /> : <Spinner large />}
-      <AppText tone="secondary" centred style={styles.message}>
-        {message}
-      </AppText>
-      {action && <Button {...action} style={styles.message} />}
+      <View style={styles.texts}>
+        {!!title && (
+          <AppText role="heading" variant="heading" centred>
+            {title}
+          </AppText>
+        )}
+        <AppText tone="secondary" centred>
+          {message}
+        </AppText>
+      </View>
+      {action && <Button {...action} style={styles.action} />}
     </View>
   );
 });
@@ -36,11 +45,11 @@ export default memo(function StateView({
 const styles = StyleSheet.create({
   state: {
     flexGrow: 1,
-    minHeight: 280,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.lg,
-    padding: space.xxl,
+    padding: space.lg,
   },
-  message: { maxWidth: '100%' },
+  texts: { alignSelf: 'stretch', gap: space.xs },
+  action: { maxWidth: '100%' },
 });

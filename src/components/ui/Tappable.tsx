@@ -20,9 +20,9 @@ export default memo(function Tappable({ style, ...pressable }: Props) {
       {...pressable}
       style={({ pressed }) => [
         styles.target,
+        pressable.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        pressable.disabled && styles.disabled,
       ]}
     />
   );

@@ -2,6 +2,7 @@ import { memo, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import {
   dark,
+  maxScaleOf,
   TAP_TARGET,
   typeScale,
   useColors,
@@ -29,6 +30,7 @@ export default memo(function TextBox({
   return (
     <TextInput
       aria-label={label}
+      maxFontSizeMultiplier={maxScaleOf(variant)}
       placeholderTextColor={colors.secondary}
       cursorColor={colors.accent}
       keyboardAppearance={colors === dark ? 'dark' : 'light'}

@@ -34,7 +34,7 @@ export default memo(function TitleBar({
         variant="title"
         centred
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        tight
         style={styles.title}
       >
         {title}

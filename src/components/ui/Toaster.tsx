@@ -1,52 +1,65 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { saveRecords } from '../../store/records';
-import { hideToast } from '../../store/slices/toast';
+import { hideToast, type Toast } from '../../store/slices/toast';
 import { corner, space, themedStyles } from '../../theme';
 import AppText from './AppText';
+import { useGlide } from './motion';
 import Tappable from './Tappable';
 
-/** The current toast, at the bottom of whatever holds it. */
-export default memo(function Toaster() {
+interface Props {
+  /** Lies over the middle of whatever holds it. Otherwise it takes room, and so covers nothing. */
+  floats?: boolean;
+}
+
+function ToastView({ message, detail, action }: Toast) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const toast = useAppSelector(state => state.toast);
-  const action = toast?.action;
+  const opacity = useGlide(1, 0);
   return (
-    <View style={styles.layer}>
-      {toast && (
-        <View role="alert" style={styles.toast}>
-          <View style={styles.texts}>
-            <AppText variant="strong" tone="ground">
-              {toast.message}
-            </AppText>
-            {!!toast.detail && (
-              <AppText variant="small" tone="ground">
-                {toast.detail}
-              </AppText>
-            )}
-          </View>
-          {action && (
-            <Tappable
-              style={styles.action}
-              onPress={() => {
-                dispatch(hideToast());
-                dispatch(saveRecords(action.change));
-              }}
-            >
-              <AppText
-                variant="strong"
-                tone="ground"
-                style={styles.actionLabel}
-              >
-                {action.label}
-              </AppText>
-            </Tappable>
-          )}
-        </View>
+    <Animated.View role="alert" style={[styles.toast, { opacity }]}>
+      <View style={styles.texts}>
+        <AppText variant="strong" tone="ground" tight>
+          {message}
+        </AppText>
+        {!!detail && (
+          <AppText variant="small" tone="ground" tight>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <Tappable
+          style={styles.action}
+          onPress={() => {
+            dispatch(hideToast());
+            dispatch(saveRecords(action.change));
+          }}
+        >
+          <AppText
+            variant="strong"
+            tone="ground"
+            tight
+            style={styles.actionLabel}
+          >
+            {action.label}
+          </AppText>
+        </Tappable>
       )}
-    </View>
+    </Animated.View>
+  );
+}
+
+export default memo(function Toaster({ floats }: Props) {
+  const styles = useStyles();
+  const toast = useAppSelector(state => state.toast);
+  return (
+    toast && (
+      <View style={floats && styles.layer}>
+        <ToastView {...toast} />
+      </View>
+    )
   );
 });
 
@@ -54,21 +67,20 @@ const useStyles = themedStyles(colors => ({
   layer: {
     position: 'absolute',
     inset: 0,
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',
-    margin: space.lg,
+    marginHorizontal: space.lg,
+    marginVertical: space.sm,
     borderRadius: corner.md,
     backgroundColor: colors.text,
-    pointerEvents: 'box-none',
   },
   texts: {
     flex: 1,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    pointerEvents: 'none',
   },
   action: { justifyContent: 'center', paddingHorizontal: space.lg },
   actionLabel: { textDecorationLine: 'underline' },

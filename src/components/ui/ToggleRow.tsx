@@ -1,8 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { corner, useColors } from '../../theme';
+import { useGlide } from './motion';
 import RowContent, { type RowContentProps } from './RowContent';
 import Tappable from './Tappable';
+
+const TRAVEL = 20;
 
 interface Props extends Omit<RowContentProps, 'children'> {
   value: boolean;
@@ -12,6 +15,7 @@ interface Props extends Omit<RowContentProps, 'children'> {
 /** The whole row is the switch: the platform's own is smaller than a thumb, and can't nest in it. */
 export default memo(function ToggleRow({ value, onChange, ...content }: Props) {
   const colors = useColors();
+  const translateX = useGlide(value ? TRAVEL : 0);
   return (
     <Tappable
       role="switch"
@@ -27,11 +31,10 @@ export default memo(function ToggleRow({ value, onChange, ...content }: Props) {
             { backgroundColor: value ? colors.accent : colors.track },
           ]}
         >
-          <View
+          <Animated.View
             style={[
               styles.thumb,
-              value && styles.on,
-              { backgroundColor: colors.onBubble },
+              { backgroundColor: colors.onBubble, transform: [{ translateX }] },
             ]}
           />
         </View>
@@ -43,5 +46,4 @@ export default memo(function ToggleRow({ value, onChange, ...content }: Props) {
 const styles = StyleSheet.create({
   track: { width: 48, padding: 3, borderRadius: corner.pill },
   thumb: { width: 22, height: 22, borderRadius: corner.pill },
-  on: { alignSelf: 'flex-end' },
 });

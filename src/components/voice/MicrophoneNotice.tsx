@@ -2,7 +2,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import { memo } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { openPhoneSettings } from '../../store/permissions';
-import { Button, Notice, useAnnouncement } from '../ui';
+import { Button, Notice, Revealed, useAnnouncement } from '../ui';
 
 const EXPLANATION =
   'Wayword needs the microphone to hear you, and keeps no recording. You can still type.';
@@ -13,11 +13,13 @@ export default memo(function MicrophoneNotice() {
   const isDenied = useAppSelector(state => state.dictation.isDenied);
   useAnnouncement(isDenied ? EXPLANATION : undefined);
   return isDenied ? (
-    <Notice glyph={MicOff} message={EXPLANATION}>
-      <Button
-        label="Open settings"
-        onPress={() => dispatch(openPhoneSettings())}
-      />
-    </Notice>
+    <Revealed>
+      <Notice glyph={MicOff} message={EXPLANATION}>
+        <Button
+          label="Open settings"
+          onPress={() => dispatch(openPhoneSettings())}
+        />
+      </Notice>
+    </Revealed>
   ) : null;
 });

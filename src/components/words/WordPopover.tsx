@@ -13,7 +13,15 @@ import type { LanguagePair } from '../../types/fields';
 import FailureNotice from '../common/FailureNotice';
 import Reading from '../common/Reading';
 import SpeakButton from '../common/SpeakButton';
-import { AppText, Button, Chip, Inline, Spinner, useAnnouncement } from '../ui';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Chip,
+  Inline,
+  Spinner,
+  useAnnouncement,
+} from '../ui';
 
 export interface LookUpProps extends LanguagePair {
   /** For a text that keeps its look-ups. By default each one asks the server. */
@@ -87,7 +95,7 @@ export default memo(function WordPopover({
       {failure && <FailureNotice failure={failure} onRetry={retry} />}
       {data && (
         <View>
-          <AppText variant="large" tone="accent">
+          <AppText variant="heading" tone="accent">
             {data.translation}
           </AppText>
           <Reading text={data.romanization} />
@@ -107,16 +115,15 @@ export default memo(function WordPopover({
           />
         ))}
       </Inline>
-      <Inline>
+      <ButtonRow>
         <Button
           label="Add to cards"
           glyph={BookPlus}
           disabled={!data}
           onPress={() => data && save(data)}
-          style={styles.fill}
         />
         <Button label="Done" kind="neutral" onPress={onClose} />
-      </Inline>
+      </ButtonRow>
     </>
   );
 });

@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ConversationScreen from '../../screens/ConversationScreen';
 
-export type ChatRoutes = { Chat: { conversationId?: string; about?: string } };
+export type ChatRoutes = {
+  Chat: { conversationId?: string; about?: string; starter?: string };
+};
 
 const Stack = createNativeStackNavigator<ChatRoutes>();
 

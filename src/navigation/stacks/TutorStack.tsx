@@ -14,6 +14,7 @@ export default function TutorStack() {
             onChat={conversationId =>
               navigation.navigate('Chat', { conversationId })
             }
+            onNewChat={starter => navigation.navigate('Chat', { starter })}
           />
         )}
       </Stack.Screen>

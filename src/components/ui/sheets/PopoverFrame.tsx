@@ -1,12 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import {
-  Animated,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions } from 'react-native';
 import { corner, space, themedStyles } from '../../../theme';
 import { useGlide } from '../motion';
+import Scroller from '../Scroller';
 
 /** Keeps the tapped line in view. */
 const CLEARANCE = space.xxl;
@@ -29,12 +25,7 @@ export default memo(function PopoverFrame({ anchorY, children }: Props) {
   const maxHeight = Math.max(anchorY, height - anchorY) - 3 * CLEARANCE;
   return (
     <Animated.View style={[styles.popover, place, { maxHeight, opacity }]}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <Scroller style={styles.content}>{children}</Scroller>
     </Animated.View>
   );
 });
@@ -46,8 +37,8 @@ const useStyles = themedStyles(colors => ({
     right: space.lg,
     borderRadius: corner.lg,
     borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.track,
+    borderColor: colors.hairline,
     backgroundColor: colors.raised,
   },
-  content: { gap: space.sm, padding: space.lg },
+  content: { gap: space.sm },
 }));

@@ -1,12 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, space, themedStyles } from '../../../theme';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import Inline from '../Inline';
-import { useGlide } from '../motion';
+import { glide, useGlide, useReducedMotion } from '../motion';
+import Scroller from '../Scroller';
+
+const CLOSE_DISTANCE = 72;
 
 interface Props {
   title: string;
@@ -18,7 +22,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The panel that rises from the bottom of whatever holds it. */
+/** The panel that rises from the bottom of whatever holds it. Dragging its top down closes it. */
 export default memo(function SheetFrame({
   title,
   onClose,
@@ -29,6 +33,18 @@ export default memo(function SheetFrame({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const translateY = useGlide(0, 160);
+  const isReduced = useReducedMotion();
+  const drag = usePanGesture({
+    activeOffsetY: space.sm,
+    onUpdate: event => translateY.setValue(Math.max(0, event.translationY)),
+    onDeactivate: event => {
+      // It returns in any case, since closing may ask a question first.
+      glide(translateY, 0, isReduced);
+      if (!event.canceled && event.translationY > CLOSE_DISTANCE) {
+        onClose();
+      }
+    },
+  });
   return (
     <Animated.View
       style={[
@@ -37,31 +53,30 @@ export default memo(function SheetFrame({
         { paddingBottom: bottom, transform: [{ translateY }] },
       ]}
     >
-      <View style={styles.handle} />
-      <Inline style={styles.header}>
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={3}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        {trailing}
-        <IconButton
-          glyph={X}
-          tone="secondary"
-          label="Close"
-          onPress={onClose}
-        />
-      </Inline>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <GestureDetector gesture={drag}>
+        <View collapsable={false}>
+          <View style={styles.handle} />
+          <Inline style={styles.header}>
+            <AppText
+              role="heading"
+              variant="title"
+              tight
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {trailing}
+            <IconButton
+              glyph={X}
+              tone="secondary"
+              label="Close"
+              onPress={onClose}
+            />
+          </Inline>
+        </View>
+      </GestureDetector>
+      <Scroller style={styles.content}>{children}</Scroller>
     </Animated.View>
   );
 });
@@ -84,11 +99,6 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.hairline,
   },
   header: { paddingLeft: space.lg, paddingRight: space.xs },
-  title: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: space.md,
-    padding: space.lg,
-    paddingTop: space.xs,
-  },
+  title: { flex: 1, marginVertical: space.sm },
+  content: { paddingTop: space.xs },
 }));

@@ -6,13 +6,17 @@ import {
   type ReactNode,
 } from 'react';
 import {
+  Animated,
   KeyboardAvoidingView,
   Modal,
   Pressable,
   StyleSheet,
   View,
 } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PHONE_WIDTH, themedStyles } from '../../../theme';
+import { useGlide } from '../motion';
 import Toaster from '../Toaster';
 import PopoverFrame from './PopoverFrame';
 import SheetFrame from './SheetFrame';
@@ -32,9 +36,32 @@ export const ShowSheetContext = createContext<(sheet: SheetRequest) => void>(
 
 export const IsSheetOpenContext = createContext(false);
 
+/** Dims the page: only a little under a popover, whose sentence is still being read. */
+function Backdrop({
+  isFaint,
+  onPress,
+}: {
+  isFaint: boolean;
+  onPress: () => void;
+}) {
+  const styles = useStyles();
+  const opacity = useGlide(isFaint ? 0.4 : 1, 0);
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={StyleSheet.absoluteFill}
+    >
+      <Animated.View style={[styles.scrim, { opacity }]} />
+    </Pressable>
+  );
+}
+
 /** Holds the app's only modal: iOS drops one that opens while another is closing. */
 export default function SheetProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   const [{ sheet, serial }, setShown] = useState<{
     sheet?: SheetRequest;
     serial: number;
@@ -59,33 +86,28 @@ export default function SheetProvider({ children }: { children: ReactNode }) {
           aria-label={sheet.title}
           onRequestClose={close}
         >
-          <KeyboardAvoidingView
-            behavior="padding"
-            style={[styles.layer, sheet.anchorY === undefined && styles.dimmed]}
-          >
-            <Pressable
-              accessible={false}
-              tabIndex={-1}
-              onPress={close}
-              style={StyleSheet.absoluteFill}
-            />
-            <View
-              key={serial}
-              style={styles.column}
-              onAccessibilityEscape={close}
-            >
-              {sheet.anchorY === undefined ? (
-                <SheetFrame title={sheet.title} onClose={close}>
-                  {sheet.render(close)}
-                </SheetFrame>
-              ) : (
-                <PopoverFrame anchorY={sheet.anchorY}>
-                  {sheet.render(close)}
-                </PopoverFrame>
-              )}
-              <Toaster />
-            </View>
-          </KeyboardAvoidingView>
+          {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+          <GestureHandlerRootView>
+            <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+              <Backdrop isFaint={sheet.anchorY !== undefined} onPress={close} />
+              <View
+                key={serial}
+                style={[styles.column, { paddingTop: top }]}
+                onAccessibilityEscape={close}
+              >
+                {sheet.anchorY === undefined ? (
+                  <SheetFrame title={sheet.title} onClose={close}>
+                    {sheet.render(close)}
+                  </SheetFrame>
+                ) : (
+                  <PopoverFrame anchorY={sheet.anchorY}>
+                    {sheet.render(close)}
+                  </PopoverFrame>
+                )}
+                <Toaster floats />
+              </View>
+            </KeyboardAvoidingView>
+          </GestureHandlerRootView>
         </Modal>
       )}
     </ShowSheetContext>
@@ -94,7 +116,7 @@ export default function SheetProvider({ children }: { children: ReactNode }) {
 
 const useStyles = themedStyles(colors => ({
   layer: { flex: 1, overflow: 'hidden' },
-  dimmed: { backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   column: {
     flex: 1,
     width: '100%',

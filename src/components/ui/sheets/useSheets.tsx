@@ -1,5 +1,5 @@
 import { useContext, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppDispatch } from '../../../store/hooks';
 import { hideToast } from '../../../store/slices/toast';
 import { space } from '../../../theme';
@@ -78,8 +78,9 @@ export function useSheets() {
   return useMemo(
     () =>
       createSheets(sheet => {
-        // An earlier toast would cover the sheet's buttons.
+        // An earlier toast would cover the sheet.
         dispatch(hideToast());
+        Keyboard.dismiss();
         show(sheet);
       }),
     [show, dispatch],

@@ -1,18 +1,20 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { AppText, IconTile, Panel, useAnnouncement, type Glyph } from '../ui';
+import { AppText, Panel, useAnnouncement } from '../ui';
+import ScoreRing from './ScoreRing';
 
 interface Props {
-  glyph: Glyph;
+  /** Of right answers, from 0 to 1. */
+  share: number;
   title: string;
   message: string;
   children?: ReactNode;
 }
 
 /** How a round or a quiz went. */
-export default memo(function Outcome({
-  glyph,
+export default memo(function Scorecard({
+  share,
   title,
   message,
   children,
@@ -20,7 +22,7 @@ export default memo(function Outcome({
   useAnnouncement(`${title}. ${message}`);
   return (
     <Panel style={styles.panel}>
-      <IconTile glyph={glyph} large />
+      <ScoreRing share={share} />
       <View style={styles.texts}>
         <AppText role="heading" variant="display" centred>
           {title}
@@ -39,7 +41,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xl,
+    gap: space.lg,
     paddingVertical: space.xxl,
   },
   texts: { alignSelf: 'stretch', gap: space.xs },

@@ -18,7 +18,7 @@ interface Props {
   onChoose: (index: number) => void;
 }
 
-export default memo(function QuizChoices({
+export default memo(function Choices({
   choices,
   correctIndex,
   chosenIndex,

@@ -23,7 +23,7 @@ export default memo(function Figures({ figures }: Props) {
           <AppText variant="display" tone={value ? tone : 'secondary'}>
             {numberLabel(value)}
           </AppText>
-          <AppText variant="small" tone="secondary">
+          <AppText variant="small" tone="secondary" tight>
             {label}
           </AppText>
         </View>
