@@ -16,7 +16,7 @@ const SCENES = {
 /** Leaves room in the message for the learner's own words. */
 const LONGEST_QUOTE = 600;
 
-export interface Starter {
+interface Starter {
   label: string;
   /** What it puts in the composer. */
   text: string;

@@ -14,7 +14,7 @@ async function openFaceToFace(options) {
 }
 
 async function talk(app, language, text) {
-  await press(`Talk in ${language}`);
+  await press(new RegExp(`^Talk in ${language}`));
   await happen(() => app.recognizer.listener.onText(text));
   await press('Stop');
 }
@@ -47,14 +47,14 @@ test('it never listens while it speaks, and takes one turn at a time', async () 
   const app = await openFaceToFace();
   const call = holdNextCall(app.backend.translate);
   await talk(app, 'English', 'good morning');
-  expect(control('Talk in Spanish')).toBeDisabled();
+  expect(control(/^Talk in Spanish/)).toBeDisabled();
   expect([...app.inUse]).toEqual([]);
   await happen(() => call.resolve(translateReply('buenos días')));
   expect(control('Stop speaking: buenos días')).toBeOnTheScreen();
 
-  await press('Talk in Spanish');
+  await press(/^Talk in Spanish/);
   expect(app.speaker.stop).toHaveBeenCalledTimes(1);
-  expect(control('Talk in English')).toBeDisabled();
+  expect(control(/^Talk in English/)).toBeDisabled();
   expect(screen.queryByRole('button', { name: /Replay/ })).toBeNull();
 });
 
@@ -64,7 +64,7 @@ test('offline, turns can be replayed but not taken', async () => {
   await happen(() => app.speaker.finish());
   await app.setOnline(false);
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
-  expect(control('Talk in English')).toBeDisabled();
+  expect(control(/^Talk in English/)).toBeDisabled();
   await press('Replay: good morning');
   expect(spoken(app)[1]).toEqual(['es-ES', 'buenos días']);
 });
@@ -83,7 +83,7 @@ test('a failed turn keeps its words, and can be retried', async () => {
 test('with the microphone denied a turn can be typed, and closing the sheet loses nothing', async () => {
   const app = await openFaceToFace();
   app.permissions.answers.microphone = false;
-  await press('Talk in Spanish');
+  await press(/^Talk in Spanish/);
   expect(control('Open settings')).toBeOnTheScreen();
   await press('Type in Spanish');
   expect(control('Translate')).toBeDisabled();
@@ -126,7 +126,7 @@ test('right-to-left text is laid out from the right, and a missing voice is name
 
 test('leaving frees the microphone, and nothing is spoken afterwards', async () => {
   const app = await openFaceToFace();
-  await press('Talk in English');
+  await press(/^Talk in English/);
   await press('Back');
   expect([...app.inUse]).toEqual([]);
 

@@ -12,7 +12,6 @@ import {
   openTab,
   pickLanguage,
   press,
-  type,
 } from './harness';
 
 const tapWord = word => happen(() => fireEvent.press(screen.getByText(word)));
