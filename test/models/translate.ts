@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { languageName } from '@wayword/contract/languages';
 import { localModel } from '../../server/src/engines/language/local/generator';
 import { asTranslator } from '../../server/src/engines/language/roles';
-import type { Prompter } from '../../server/src/engines/language/types';
+import type { TranslationPrompter } from '../../server/src/engines/types';
 import type { ModelStore } from '../../server/src/models/types';
 import { derivedFile } from './derivedFile';
 import { EXAMPLES } from './examples';
@@ -37,7 +37,11 @@ export const testTranslateFile = (models: ModelStore) =>
  * The model is not instruction-tuned, so it continues a list of example pairs.
  * Where a language has no examples, each pair shows another one in its place.
  */
-export const examplePrompter: Prompter = ({ text, source, target }) => {
+export const examplePrompter: TranslationPrompter = ({
+  text,
+  source,
+  target,
+}) => {
   const standIns = STAND_INS.filter(code => code !== source && code !== target);
   const pairs = standIns.slice(0, 5).map((standIn, index) =>
     [source, target]

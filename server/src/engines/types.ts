@@ -46,6 +46,11 @@ export interface Sampling {
 
 export interface Generation extends Sampling {
   prompt: Prompt;
+  /**
+   * The start of the prompt, or of its first turn, that other requests have too.
+   * It is read once and copied through a file, so it must hold no user's text.
+   */
+  instruction?: string;
   maxTokens: number;
   stop?: string[];
   /** The output is held to this JSON schema. */
@@ -78,7 +83,7 @@ export interface TranslationTask {
 /** Words a task the way that one model expects it. */
 export type TranslationPrompter = (
   task: TranslationTask,
-) => Pick<Generation, 'prompt' | 'stop' | 'repeatPenalty'>;
+) => Pick<Generation, 'prompt' | 'instruction' | 'stop' | 'repeatPenalty'>;
 
 export interface Translator extends Engine {
   generator: Generator;

@@ -3,9 +3,10 @@ import type {
   Generated,
   Generation,
   Generator,
+  TranslationPrompter,
   Translator,
 } from '../types';
-import type { LanguageModel, Prompter, Workload } from './types';
+import type { LanguageModel, Workload } from './types';
 
 export const TRANSLATOR_WORKLOAD: Workload = {
   sequences: 8,
@@ -46,7 +47,7 @@ async function check(
 
 export const asTranslator = (
   model: LanguageModel,
-  prompter: Prompter,
+  prompter: TranslationPrompter,
 ): EngineSource<Translator> => ({
   model: model.name,
   async prepare(models) {

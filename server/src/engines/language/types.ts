@@ -1,10 +1,5 @@
 import type { ModelStore } from '../../models/types';
-import type {
-  CpuShare,
-  Generator,
-  TranslationPrompter,
-  TranslationTask,
-} from '../types';
+import type { CpuShare, Generator } from '../types';
 
 /** What an engine asks its model to hold. */
 export interface Workload {
@@ -23,15 +18,3 @@ export interface LanguageModel {
     models: ModelStore,
   ): Promise<(workload: Workload, cpu: CpuShare) => Promise<Generator>>;
 }
-
-export interface Instructed {
-  /**
-   * The start of the prompt, or of its first turn, that other requests have too.
-   * It is read once and copied through a file, so it must hold no user's text.
-   */
-  instruction?: string;
-}
-
-export type Prompter = (
-  task: TranslationTask,
-) => ReturnType<TranslationPrompter> & Instructed;

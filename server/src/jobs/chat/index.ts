@@ -41,7 +41,12 @@ async function streamReply(
 
   const { text, cutOff } = await writeUntil(
     generator,
-    { prompt, maxTokens: MAX_REPLY_TOKENS, signal },
+    {
+      prompt,
+      instruction: prompt[0]?.text,
+      maxTokens: MAX_REPLY_TOKENS,
+      signal,
+    },
     written => {
       const { settled, isLoop } = inspect(written);
       sendUpTo(settled);

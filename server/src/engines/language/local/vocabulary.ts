@@ -1,6 +1,5 @@
 import type { LlamaModel, Token, Tokenizer } from 'node-llama-cpp';
-import type { Prompt } from '../../types';
-import type { Instructed } from '../types';
+import type { Generation, Prompt } from '../../types';
 import { ownFormat } from './chatFormats';
 import type { Traits } from './load';
 
@@ -56,7 +55,10 @@ export function vocabularyOf(model: LlamaModel, traits: Traits) {
         }));
 
   return {
-    encode({ prompt, instruction }: { prompt: Prompt } & Instructed) {
+    encode({
+      prompt,
+      instruction,
+    }: Pick<Generation, 'prompt' | 'instruction'>) {
       const tokens = tokensOf(prompt);
       const shared = instruction ? tokensOf(bare(prompt, instruction)) : [];
       const end = tokens.findIndex((token, at) => token !== shared[at]);

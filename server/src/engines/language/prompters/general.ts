@@ -1,8 +1,8 @@
 import { languageName } from '@wayword/contract/languages';
-import type { Prompter } from '../types';
+import type { TranslationPrompter } from '../../types';
 
 /** For any instruction-tuned model. It has no system turn, which some templates refuse. */
-export const generalPrompter: Prompter = task => {
+export const generalPrompter: TranslationPrompter = task => {
   const { text, sentence } = task;
   const [from, to] = [task.source, task.target].map(languageName);
   const instruction = sentence

@@ -1,6 +1,5 @@
 import { languageName, type LanguageCode } from '@wayword/contract/languages';
-import type { TranslationTask } from '../../types';
-import type { Prompter } from '../types';
+import type { TranslationPrompter, TranslationTask } from '../../types';
 
 /** Where the names that the model was trained on differ from ours. */
 const NAMES: Partial<Record<LanguageCode, string>> = {
@@ -39,7 +38,7 @@ function wording({ text, source, target, sentence }: TranslationTask) {
 }
 
 /** The plain and background prompts that Hy-MT's makers publish: one user turn, no system turn. */
-export const hyMtPrompter: Prompter = task => {
+export const hyMtPrompter: TranslationPrompter = task => {
   const { instruction, rest } = wording(task);
   return {
     prompt: [{ role: 'user', text: instruction + rest }],
