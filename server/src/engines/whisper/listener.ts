@@ -10,14 +10,6 @@ import { toWindow } from './window';
 const QUICK = { stride: 17, width: 3, margin: 2 };
 const CAREFUL = { stride: 1, width: CHOICES, margin: 4 };
 
-/** How likely Whisper must find it that nobody speaks, for a piece to be dropped. */
-const NO_SPEECH = {
-  always: 0.7,
-  withUnsureText: 0.55,
-  /** The language that it takes noise for. */
-  inNynorsk: 0.3,
-};
-const UNSURE_CONFIDENCE = -1;
 /** Nobody says one thing over and over faster than this. */
 const REPEATED_TOKENS_A_SECOND = 8;
 
@@ -27,6 +19,20 @@ export type Listener = (
   signal?: AbortSignal,
 ) => Promise<(Reading & { lang: LanguageCode }) | undefined>;
 
+/**
+ * A short phrase can score as high for "no speech" as noise does. But Whisper
+ * takes noise for Nynorsk or doubtful English, and speech for one clear language.
+ */
+function isNoise(noSpeech: number, lang: LanguageCode, chanceOfLang: number) {
+  if (lang === 'nn') {
+    return noSpeech > 0.3;
+  }
+  if (chanceOfLang > 0.8 * (1 - noSpeech)) {
+    return noSpeech > 0.85;
+  }
+  return noSpeech > (lang === 'en' ? 0.6 : 0.75);
+}
+
 /** Whisper's first token names the language, or says that nobody speaks. */
 async function identify(decoder: Decoder, vocabulary: Vocabulary) {
   const [step] = await decoder(
@@ -34,15 +40,16 @@ async function identify(decoder: Decoder, vocabulary: Vocabulary) {
     vocabulary.languageOrNoSpeech,
   );
   const { trail, choices } = step!;
-  const chanceOf = (token: number) =>
+  const chanceOf = (wanted: number) =>
     Math.exp(
-      choices.find(choice => choice.token === token)?.logProbability ??
+      choices.find(choice => choice.token === wanted)?.logProbability ??
         -Infinity,
     );
-  const [heard] = [...vocabulary.languages].reduce((a, b) =>
+  const [heard, token] = [...vocabulary.languages].reduce((a, b) =>
     chanceOf(b[1]) > chanceOf(a[1]) ? b : a,
   );
-  return { trail, heard, noSpeech: chanceOf(vocabulary.noSpeech) };
+  const noSpeech = chanceOf(vocabulary.noSpeech);
+  return { trail, heard, noise: isNoise(noSpeech, heard, chanceOf(token)) };
 }
 
 /** Reads one piece of sound, or gives nothing when nobody speaks in it. */
@@ -54,8 +61,8 @@ export function createListener(
     ({ stride, ...beam }: typeof QUICK): Listener =>
     async (piece, hint, signal) => {
       const decoder = await network(toWindow(piece, stride), signal);
-      const { trail, heard, noSpeech } = await identify(decoder, vocabulary);
-      if (noSpeech > NO_SPEECH[heard === 'nn' ? 'inNynorsk' : 'always']) {
+      const { trail, heard, noise } = await identify(decoder, vocabulary);
+      if (noise) {
         return undefined;
       }
 
@@ -66,11 +73,7 @@ export function createListener(
         ...beam,
         maxRepeated: (seconds + 1) * REPEATED_TOKENS_A_SECOND,
       });
-      const unsure =
-        reading.outcome === 'looped' || reading.confidence < UNSURE_CONFIDENCE;
-      return unsure && noSpeech > NO_SPEECH.withUnsureText
-        ? undefined
-        : { ...reading, lang };
+      return { ...reading, lang };
     };
 
   return async (...request) => {

@@ -19,8 +19,6 @@ interface SearchLimits {
 export interface Reading {
   /** Of a loop, only the first round. */
   tokens: number[];
-  /** The mean log probability of a token. */
-  confidence: number;
   outcome: 'ended' | 'looped' | 'overflowed';
 }
 
@@ -77,16 +75,11 @@ export async function search(
       const best = ended.reduce((a, b) =>
         confidenceOf(b) > confidenceOf(a) ? b : a,
       );
-      return {
-        tokens: best.tokens.slice(0, -1),
-        confidence: confidenceOf(best),
-        outcome: 'ended',
-      };
+      return { tokens: best.tokens.slice(0, -1), outcome: 'ended' };
     }
     if (looped || leader.tokens.length === MAX_TOKENS) {
       return {
         tokens: looped ? leader.tokens.slice(0, -repeated) : leader.tokens,
-        confidence: confidenceOf(leader),
         outcome: looped ? 'looped' : 'overflowed',
       };
     }
