@@ -148,6 +148,7 @@ describeWith(['pip'], 'PP-OCR with tesseract.js', () => {
       'Пароль от сети Garden у бармена',
       undefined,
     ],
+    ['English that looks Greek', 'ΕΞΟΔΟΣ\nEXIT', 'el'],
     ['past a wrong hint', 'Выход в город', 'ko'],
   ])('reads %s', async ([, text, lang]) => {
     expect((await read(renderSign([text]), { lang })).text).toBe(text);

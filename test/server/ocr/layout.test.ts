@@ -119,6 +119,18 @@ describe('layOut', () => {
     ]);
   });
 
+  it('does not take a loose line of justified text for columns', () => {
+    expect(
+      read([
+        'Visitors must all carry',
+        'their     own     valid',
+        'identification with them.',
+      ]),
+    ).toEqual([
+      'Visitors must all carry their own valid identification with them.',
+    ]);
+  });
+
   it('starts a right-to-left page on the right', () => {
     expect(read(['יציאה      כניסה'])).toEqual(['כניסה', 'יציאה']);
     expect(read(['12      شاي', '15     قهوة'])).toEqual(['شاي 12', 'قهوة 15']);

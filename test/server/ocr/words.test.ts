@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { decodeLine } from '../../../server/src/engines/ocr/paddle/decode';
+import { skippedShare } from '../../../server/src/engines/ocr/paddle/skipped';
 import { respell } from '../../../server/src/engines/ocr/tesseract/spelling';
 import { textOf } from '../../../server/src/engines/ocr/words';
 
@@ -9,20 +10,14 @@ function decode(frames) {
   const scores = [...frames].flatMap(frame =>
     symbols.map(symbol => Number(symbol === frame)),
   );
-  const box = { x: 0, y: 0, width: frames.length, height: 6, angle: 0 };
-  return decodeLine(Float32Array.from(scores), symbols, box);
+
+  return decodeLine(Float32Array.from(scores), symbols, frames.length / 6);
 }
 const backwards = text => [...text].reverse().join('');
 
 describe('decodeLine', () => {
   it('counts a held symbol once, and a repeated one twice', () => {
-    const { words, skipped } = decode('_ttol_ll_  _rooad_');
-    expect(textOf(words)).toBe('toll road');
-    expect(skipped).toBe(0);
-  });
-
-  it('notices a stretch that the model passed over', () => {
-    expect(decode('_4_5_0' + '_'.repeat(18)).skipped).toBeGreaterThan(0.7);
+    expect(textOf(decode('_ttol_ll_  _rooad_').words)).toBe('toll road');
   });
 
   it.each([
@@ -43,6 +38,26 @@ describe('decodeLine', () => {
       expect(textOf(decode(seen.join(' ')).words)).toBe(text);
     },
   );
+});
+
+describe('skippedShare', () => {
+  /** Ten heights long, with level stripes for ink in the first `inked` of them. */
+  const line = inked => ({
+    width: 480,
+    height: 48,
+    data: Uint8Array.from({ length: 480 * 48 * 3 }, (_, at) =>
+      (at / 3) % 480 < inked * 48 && Math.floor(at / 3 / 480) % 2 ? 0 : 255,
+    ),
+  });
+  const places = [0.5, 1, 1.5];
+
+  it('counts ink that got no character', () => {
+    expect(skippedShare(line(10), places, 10)).toBeCloseTo(0.8, 1);
+  });
+
+  it('does not count bare paper', () => {
+    expect(skippedShare(line(2), places, 10)).toBe(0);
+  });
 });
 
 describe('respell', () => {

@@ -13,16 +13,23 @@ export interface Alphabet {
   letters: RegExp;
   /** tesseract's data by language, for when PP-OCR has no reader of the script. */
   data: Partial<Record<LanguageCode, string>>;
+  /** The main reader makes wrong letters of it, where it passes over the others. */
+  garbles?: boolean;
   /** Whether the main reader could have made this text of it, and been confident. */
   passesFor?: (text: string) => boolean;
   /** Whether the main reader's text, however confident, points to it. */
   showsIn?: (text: string) => boolean;
 }
 
+/** English that signs everywhere add, and that Greek or Cyrillic capitals could spell. */
+const SIGN_ENGLISH = /^(EXIT|TAXI|OPEN|MEN|ATM|TEA|THE|NO|IN)$/i;
+
 const mostlyMadeOf = (lookalikes: string) => (text: string) => {
   const words = text.match(/\p{L}+/gu) ?? [];
-  const alike = words.filter(word =>
-    [...word].every(letter => lookalikes.includes(letter)),
+  const alike = words.filter(
+    word =>
+      !SIGN_ENGLISH.test(word) &&
+      [...word].every(letter => lookalikes.includes(letter)),
   );
   return alike.join('').length * 2 > words.join('').length;
 };
@@ -74,12 +81,32 @@ export const OTHER_ALPHABETS: Alphabet[] = [
     letters: /\p{sc=Cyrillic}/u,
     // The Kyrgyz data knows all of Russian's letters, and most of Central Asia's.
     data: { ru: 'kir', uk: 'ukr' },
-    passesFor: mostlyMadeOf('ABCEHIKMOPTXYaceikmnoprtuxy'),
+    passesFor: mostlyMadeOf('ABCEHKMOPTXYacekmnoprtuxy'),
   },
-  { script: 'Thai', letters: /\p{sc=Thai}/u, data: { th: 'tha' } },
-  { script: 'Devanagari', letters: /\p{sc=Devanagari}/u, data: { hi: 'hin' } },
-  { script: 'Hebrew', letters: /\p{sc=Hebrew}/u, data: { he: 'heb' } },
-  { script: 'Bengali', letters: /\p{sc=Bengali}/u, data: { bn: 'ben' } },
+  {
+    script: 'Thai',
+    letters: /\p{sc=Thai}/u,
+    data: { th: 'tha' },
+    garbles: true,
+  },
+  {
+    script: 'Devanagari',
+    letters: /\p{sc=Devanagari}/u,
+    data: { hi: 'hin' },
+    garbles: true,
+  },
+  {
+    script: 'Hebrew',
+    letters: /\p{sc=Hebrew}/u,
+    data: { he: 'heb' },
+    garbles: true,
+  },
+  {
+    script: 'Bengali',
+    letters: /\p{sc=Bengali}/u,
+    data: { bn: 'ben' },
+    garbles: true,
+  },
   {
     script: 'Greek',
     letters: /\p{sc=Greek}/u,

@@ -26,10 +26,10 @@ export function shift(box: Box, by: Point): Box {
   return { ...box, x: box.x + x, y: box.y + y };
 }
 
-/** The stretch of a box between two places, given in its heights from its left edge. */
+/** The stretch of a box between two distances from its left edge. */
 export const partOf = (box: Box, start: number, end: number): Box => ({
-  ...shift(box, { x: ((start + end) * box.height - box.width) / 2, y: 0 }),
-  width: (end - start) * box.height,
+  ...shift(box, { x: (start + end - box.width) / 2, y: 0 }),
+  width: end - start,
 });
 
 export const cornersOf = (box: Box): Point[] =>

@@ -2,7 +2,6 @@ import type { OcrReply } from '@wayword/contract/api';
 import { sortBy } from 'es-toolkit';
 import sharp from 'sharp';
 import type { CpuShare, MediaOptions } from '../types';
-import { lengthOf } from './box';
 import { layOut } from './layout/layOut';
 import type { PaddleFiles } from './models';
 import { readLines } from './orientation';
@@ -12,7 +11,14 @@ import { createReaders } from './readers';
 import { createScan } from './scan';
 import { findPlainLines } from './tesseract/finder';
 import type { Reading } from './types';
-import { confidenceOf, LEGIBLE, qualityOf, SURE, textOf } from './words';
+import {
+  confidenceOf,
+  isPoorlyRead,
+  LEGIBLE,
+  qualityOf,
+  SURE,
+  textOf,
+} from './words';
 
 /** Bounds the time that one photo can take. The smallest print goes unread. */
 const MOST_LINES = 250;
@@ -32,7 +38,7 @@ function isText({ words }: Reading) {
 }
 
 const isUnreadLine = (reading: Reading) =>
-  lengthOf(reading.box) >= 2 && qualityOf(reading) < LEGIBLE;
+  isPoorlyRead(reading) && qualityOf(reading) < LEGIBLE;
 
 export async function openEngine(
   files: PaddleFiles | undefined,

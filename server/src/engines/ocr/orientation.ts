@@ -1,10 +1,10 @@
 import { partition, sortBy, sumBy } from 'es-toolkit';
 import { LATIN } from './alphabets';
 import { isSquarish, lengthOf, onItsSide, runsDown, upsideDown } from './box';
-import { readOtherScripts } from './otherScripts';
+import { readOtherScripts } from './scripts/search';
 import type { Scan } from './scan';
 import type { Box, Reading } from './types';
-import { letterCount, qualityOf, SURE, textOf } from './words';
+import { letterCount, qualityOf, sureShare, textOf } from './words';
 
 /** How many of the longest lines are tried both ways up. */
 const SAMPLE_LINES = 3;
@@ -17,10 +17,6 @@ const lettersIn = (line: Reading) => letterCount(textOf(line.words));
 /** Digits and a letter or two often read as well upside down. */
 const provesUpright = (line: Reading) =>
   qualityOf(line) > 0.95 && lettersIn(line) > 3;
-
-const sureShare = (lines: Reading[]) =>
-  sumBy(lines, line => (qualityOf(line) >= SURE ? lengthOf(line.box) : 0)) /
-  sumBy(lines, line => lengthOf(line.box));
 
 /** The lines that run across, and those that run down. A squarish box goes with the majority. */
 function byAxis(boxes: Box[]) {

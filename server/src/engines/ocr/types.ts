@@ -18,7 +18,7 @@ export interface Word {
   text: string;
   /** From 0 to 1. */
   confidence: number;
-  /** Where it lies along its box, in box heights from the left edge. */
+  /** Where it lies along its box, in the photo's pixels from the left edge. */
   start: number;
   end: number;
 }
@@ -33,7 +33,7 @@ export interface Reading {
   box: Box;
   /** From left to right, whichever way the script runs. */
   words: Word[];
-  /** The share of the box's length in which it saw no character. */
+  /** The share of the box's length that has ink but got no character. */
   skipped: number;
 }
 

@@ -1,6 +1,6 @@
 import { isRightToLeft } from '@wayword/contract/scripts';
 import { sumBy } from 'es-toolkit';
-
+import { lengthOf } from './box';
 import type { Reading, Word } from './types';
 
 /** Confidence at which a reading needs no second opinion, and under which it is not shown. */
@@ -16,6 +16,15 @@ export const letterCount = (text: string) => text.match(/\p{L}/gu)?.length ?? 0;
 /** How much of a line was read and how well, from 0 to 1. */
 export const qualityOf = (reading: Reading) =>
   confidenceOf(reading.words) * (1 - reading.skipped);
+
+/** The shorter a box, the worse it must read to count as a line, since icons read poorly too. */
+export const isPoorlyRead = (reading: Reading) =>
+  qualityOf(reading) < Math.min(0.86, (lengthOf(reading.box) - 1.2) / 2);
+
+/** How much of the lines' length is surely read. */
+export const sureShare = (lines: Reading[]) =>
+  sumBy(lines, line => (qualityOf(line) >= SURE ? lengthOf(line.box) : 0)) /
+  sumBy(lines, line => lengthOf(line.box));
 
 export const runsRightToLeft = (pieces: { text: string }[]) =>
   sumBy(

@@ -1,5 +1,6 @@
 import { partition, sortBy } from 'es-toolkit';
-import { gapBetween, middleOf, type Placed } from './rect';
+import { areLevel, gapBetween, middleOf, type Placed } from './rect';
+import { asRow } from './rows';
 
 /** Top to bottom; where the page has columns, one whole column after another. */
 export function inReadingOrder(rows: Placed[], rightToLeft: boolean): Placed[] {
@@ -17,14 +18,19 @@ export function inReadingOrder(rows: Placed[], rightToLeft: boolean): Placed[] {
   const last = Math.max(sorted.indexOf(left), sorted.indexOf(right));
   const next = sorted.findIndex((row, at) => at > last && spans(row));
   const to = next < 0 ? sorted.length : next;
+  const section = sorted.slice(from, to);
   const columns = partition(
-    sorted.slice(from, to),
+    section,
     row => gapBetween(row, left) < gapBetween(row, right),
   );
+  // Justified text can have one line with very wide spaces.
+  const isLooseLine =
+    from > 0 && next >= 0 && section.every(row => areLevel(row, left));
+  const middle = isLooseLine ? [[asRow(section)]] : columns;
 
   return [
     sorted.slice(0, from),
-    ...(rightToLeft ? columns.reverse() : columns),
+    ...(rightToLeft ? middle.reverse() : middle),
     sorted.slice(to),
   ].flatMap(part => inReadingOrder(part, rightToLeft));
 }

@@ -11,7 +11,7 @@ import {
 
 const UNSPACED =
   /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}！-～]/u;
-const SENTENCE_END = /\p{Sentence_Terminal}["'’”»)」]*$/u;
+const SENTENCE_END = /\p{Sentence_Terminal}["'\p{Pi}\p{Pf}\p{Pe}]*$/u;
 const ENDS_IN_FIGURE =
   /\p{N}[.,-]*\s?(\p{Sc}|\p{Lu}{2,3}|[円元원]|zł|Kč|kr|Ft|lei|руб|грн|บาท|đ)?$/u;
 const HYPHENATED = /\p{L}-$/u;

@@ -19,7 +19,7 @@ const areOneLine = (a: Placed, b: Placed) =>
   sizeRatio(a, b) < 1.6 &&
   Math.abs(gapBetween(a, b)) < Math.min(heightOf(a), heightOf(b)) * 0.7;
 
-function join(pieces: Placed[]): Placed {
+export function asRow(pieces: Placed[]): Placed {
   const { top, bottom } = maxBy(pieces, widthOf)!;
   return {
     text: textOf(sortBy(pieces, ['left'])),
@@ -57,7 +57,7 @@ export function joinRows(pieces: Placed[], rightToLeft: boolean): Placed[] {
     }
   }
 
-  const lines = groups.map(join);
+  const lines = groups.map(asRow);
   const labels = lines.filter(line => !isFigure(line));
   const rows = new Map<Placed, Placed[]>();
   for (const line of lines) {
@@ -65,5 +65,5 @@ export function joinRows(pieces: Placed[], rightToLeft: boolean): Placed[] {
       (isFigure(line) && ownerOf(line, labels, rightToLeft)) || line;
     rows.set(owner, [...(rows.get(owner) ?? []), line]);
   }
-  return [...rows.values()].map(join);
+  return [...rows.values()].map(asRow);
 }

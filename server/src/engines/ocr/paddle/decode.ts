@@ -1,7 +1,6 @@
 import { isRightToLeft } from '@wayword/contract/scripts';
-import { clamp, meanBy, median, sum } from 'es-toolkit';
-import { lengthOf } from '../box';
-import type { Box, Reading, Word } from '../types';
+import { meanBy } from 'es-toolkit';
+import type { Word } from '../types';
 
 interface Character {
   text: string;
@@ -14,8 +13,6 @@ interface Character {
 const HALF_CHARACTER = 0.25;
 /** The models lose spaces far more often than they invent them. */
 const FAINT_SPACE = 0.15;
-/** From one character to the next, in box heights: for narrow type, and for wide. */
-const WIDEST_SPACE = [1.3, 1.9] as const;
 
 /**
  * Turns a reader's scores, a row for each frame along the line, into words.
@@ -25,8 +22,8 @@ const WIDEST_SPACE = [1.3, 1.9] as const;
 export function decodeLine(
   scores: Float32Array,
   symbols: string[],
-  box: Box,
-): Reading {
+  length: number,
+) {
   const frames = scores.length / symbols.length;
   const words: Character[][] = [[]];
   let previous = 0;
@@ -47,16 +44,15 @@ export function decodeLine(
       word.push({
         text,
         score: row[symbol]!,
-        place: ((frame + 0.5) / frames) * lengthOf(box),
+        place: ((frame + 0.5) / frames) * length,
       });
     }
     previous = symbol;
   }
 
   return {
-    box,
     words: words.filter(word => word.length > 0).map(toWord),
-    skipped: skippedShare(words.flat(), lengthOf(box)),
+    places: words.flat().map(({ place }) => place),
   };
 }
 
@@ -66,18 +62,6 @@ const toWord = (characters: Character[]): Word => ({
   start: characters[0]!.place - HALF_CHARACTER,
   end: characters.at(-1)!.place + HALF_CHARACTER,
 });
-
-/** A model passes over a script that it doesn't know, and stays confident of the rest. */
-function skippedShare(characters: Character[], length: number) {
-  const places = [
-    -HALF_CHARACTER,
-    ...characters.map(({ place }) => place),
-    length + HALF_CHARACTER,
-  ];
-  const steps = places.slice(1).map((place, index) => place - places[index]!);
-  const widestSpace = clamp(3 * median(steps), ...WIDEST_SPACE);
-  return Math.min(1, sum(steps.filter(step => step > widestSpace)) / length);
-}
 
 /** The scores sum to 1, so one over a half has won: most rows end at their first of 18,000. */
 function likeliest(row: Float32Array) {

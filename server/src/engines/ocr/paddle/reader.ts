@@ -7,6 +7,7 @@ import { crop } from '../picture';
 import type { LineReader } from '../types';
 import { decodeLine } from './decode';
 import { openModel } from './session';
+import { skippedShare } from './skipped';
 
 const PLANES = Array(3).fill({ mean: 0.5, deviation: 0.5 });
 const HEIGHT = 48;
@@ -27,15 +28,26 @@ export async function openPaddleReader(
   const run = await openModel(files.model, threads, PLANES);
 
   return async (photo, box) => {
+    const length = lengthOf(box);
     const width = clamp(
-      Math.round(lengthOf(box) * HEIGHT * SQUEEZE),
+      Math.round(length * HEIGHT * SQUEEZE),
       HEIGHT / 2,
       WIDEST,
     );
-    const { scores, dims } = await run(crop(photo, box, HEIGHT, width));
+    const line = crop(photo, box, HEIGHT, width);
+    const { scores, dims } = await run(line);
     if (dims[2] !== symbols.length) {
       throw new Error(`${files.config} does not belong to ${files.model}.`);
     }
-    return decodeLine(scores, symbols, box);
+    const { words, places } = decodeLine(scores, symbols, length);
+    return {
+      box,
+      words: words.map(word => ({
+        ...word,
+        start: word.start * box.height,
+        end: word.end * box.height,
+      })),
+      skipped: skippedShare(line, places, length),
+    };
   };
 }

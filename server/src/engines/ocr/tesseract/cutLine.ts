@@ -34,7 +34,7 @@ export function cutLine(photo: Picture, box: Box) {
     return undefined;
   }
   const { print, left } = printOnly(letters, whole);
-  return { print, placeOf: (x: number) => (left + x - BESIDE) / HEIGHT };
+  return { print, placeOf: (x: number) => (left + x - BESIDE) * scale };
 }
 
 /** Past the photo's edge a crop repeats the last pixel, which would smear a letter that touches it. */

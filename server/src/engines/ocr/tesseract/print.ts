@@ -8,7 +8,7 @@ export interface Print {
   height: number;
 }
 
-export const INKED = 100;
+export const INKED = 60;
 /** On the way from the paper's tone to the ink's, where a pixel begins to show and where it is solid. */
 const FAINT = 0.3;
 const SOLID = 0.95;

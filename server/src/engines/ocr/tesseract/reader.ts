@@ -1,6 +1,5 @@
 import { chunk, meanBy, memoize } from 'es-toolkit';
 import type { Page, Word as Part } from 'tesseract.js';
-import { lengthOf } from '../box';
 import type { LineReader, Word } from '../types';
 import { reorder } from '../words';
 import { cutLine } from './cutLine';
@@ -23,13 +22,13 @@ export function createTesseractReader(data: string): LineReader {
       return { box, words: [], skipped: 1 };
     }
     const { print, placeOf } = line;
-    const bare = lengthOf(box) - (placeOf(print.width) - placeOf(0));
+    const bare = box.width - (placeOf(print.width) - placeOf(0));
     try {
       const recognize = await workerFor(underWay++ % MOST_WORKERS);
       return {
         box,
         words: wordsOn(await recognize(print), placeOf),
-        skipped: bare > WIDEST_MARGINS ? bare / lengthOf(box) : 0,
+        skipped: bare > WIDEST_MARGINS * box.height ? bare / box.width : 0,
       };
     } finally {
       underWay--;
@@ -73,9 +72,10 @@ function wordsOn(page: Page, placeOf: (x: number) => number): Word[] {
  * characters that come singly are rated in groups as long as a word.
  */
 function confidenceIn(parts: Part[], text: string) {
-  const groups = chunk(parts, /\p{sc=Thai}/u.test(text) ? 8 : 2);
-  const percent = meanBy(groups, group =>
-    Math.min(...group.map(part => part.confidence)),
+  // Its Thai is also far too sure of itself on other scripts.
+  const [size, power] = /\p{sc=Thai}/u.test(text) ? [6, 2] : [2, 1];
+  const rating = meanBy(chunk(parts, size), group =>
+    Math.min(...group.map(part => part.confidence / 100)),
   );
-  return 0.55 + (percent || 0) * 0.0046;
+  return 0.55 + 0.46 * (rating || 0) ** power;
 }

@@ -4,6 +4,8 @@ const SLIPS: [RegExp, string][] = [
   // Its Arabic has no comma of its own, and misses the narrow space after a letter that ends words.
   [/(?<=\p{sc=Arabic}),/gu, '،'],
   [/ة(?=\p{L})/gu, 'ة '],
+  // Two guesses at one final Hebrew letter.
+  [/[ךםןףץ](?=[ךםןףץ])/g, ''],
   // The micro sign in place of the letter mu.
   [/\u00b5(?=\p{sc=Greek})|(?<=\p{sc=Greek})\u00b5/gu, '\u03bc'],
   // A Bengali numerator sign in place of the vowel that looks like it.

@@ -1,8 +1,8 @@
-import { LATIN, type Alphabet } from './alphabets';
-import { partOf } from './box';
-import type { Scan } from './scan';
-import type { Reading, Word } from './types';
-import { confidenceOf, letterCount, qualityOf, SURE, textOf } from './words';
+import { LATIN, type Alphabet } from '../alphabets';
+import { partOf } from '../box';
+import type { Scan } from '../scan';
+import type { Reading, Word } from '../types';
+import { confidenceOf, letterCount, qualityOf, SURE, textOf } from '../words';
 
 const LATIN_OR_FIGURE = /^[!-~\u00a1-\u00ff€]+$/;
 /** How much more confident the main reader must be, since it sees only part of such a line. */
@@ -31,7 +31,10 @@ export function mend(
     const wins =
       (isOwnWord && word.confidence > CERTAIN) ||
       word.confidence > Math.max(0.85, confidenceOf(rivals) + LEAD);
-    if (wins && LATIN_OR_FIGURE.test(word.text)) {
+    // Two quotes around a word that it passed over are no word.
+    const isWhole =
+      word.end - word.start < word.text.length * reading.box.height;
+    if (wins && isWhole && LATIN_OR_FIGURE.test(word.text)) {
       words = words.flatMap(other =>
         other === rivals[0] ? [word] : rivals.includes(other) ? [] : [other],
       );
@@ -46,12 +49,15 @@ export async function mendDoubtfulWords(
   alphabet: Alphabet,
   scan: Scan,
 ) {
+  const { box } = reading;
+  const room = ROOM * box.height;
   const doubtful = reading.words.filter(
-    ({ confidence, start, end }) => confidence < SURE && end - start > 1,
+    ({ confidence, start, end }) =>
+      confidence < SURE && end - start > box.height,
   );
   const alone = await scan.read(
     doubtful.map(({ start, end }) => ({
-      box: partOf(reading.box, start - ROOM, end + ROOM),
+      box: partOf(box, start - room, end + room),
       alphabet: LATIN,
     })),
   );
