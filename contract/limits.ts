@@ -1,4 +1,4 @@
-/** Text limits count UTF-16 units, as a text box and `String.length` do. */
+/** The schemas count an emoji as one character. A text box counts two, so what it allows always passes. */
 export const LIMITS = {
   text: 2000,
   chunkBytes: 450,

@@ -7,7 +7,7 @@ import type { EnginePool } from './engines/pool';
 import type { Log } from './log';
 import { guardAccess } from './routes/access';
 import { limitDailyUse } from './routes/dailyLimit';
-import { sendError } from './routes/errors';
+import { refuseConnection, sendError } from './routes/errors';
 import { mediaRoutes } from './routes/media';
 import { describeApi, replies } from './routes/openapi';
 import { createQueue } from './routes/queue';
@@ -31,6 +31,7 @@ export async function buildApp(
     // A request that slips in while the server drains is answered like any other.
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseConnection,
   });
   // Node takes the longer of these two as the limit for a whole request.
   app.server.headersTimeout = UPLOAD_TIMEOUT_MS;

@@ -29,6 +29,7 @@ const LOGGED_PERCENT_STEP = 5;
 interface PoolSettings {
   threads: number;
   idleUnloadMs: number;
+  isShared: boolean;
   models: { folder: string; hub: string };
 }
 
@@ -45,7 +46,7 @@ function describe({ state, model, progress, reason }: EngineHealth) {
 /** The four engines, on one CPU budget. */
 export function createEnginePool(
   sources: EngineSources,
-  { threads, idleUnloadMs, models }: PoolSettings,
+  { threads, idleUnloadMs, isShared, models }: PoolSettings,
   log: Log,
 ) {
   const cpu = createCpu(threads);
@@ -58,6 +59,7 @@ export function createEnginePool(
       cpu: cpu.share(CPU_WEIGHTS[name]),
       resident: name === 'translate',
       idleUnloadMs,
+      isShared,
       advice: ADVICE[name],
       onChange(health) {
         const line = `${name}: ${describe(health)}`;

@@ -11,6 +11,7 @@ import type {
 
 /** A failed load is tried again, since memory or a remote server may have come back. */
 const RETRY_LOAD_MS = 30_000;
+const WITHHELD = "A model is missing or won't load. The server's log says why.";
 
 interface SlotOptions<T extends Engine> {
   source: EngineSource<T>;
@@ -21,6 +22,8 @@ interface SlotOptions<T extends Engine> {
   idleUnloadMs: number;
   /** Another way out, told when the model can't be had. */
   advice?: string;
+  /** Reasons name local paths and addresses, so strangers are not told them. `onChange` is. */
+  isShared: boolean;
   onChange: (health: EngineHealth) => void;
 }
 
@@ -38,6 +41,7 @@ export function createSlot<T extends Engine>({
   resident,
   idleUnloadMs,
   advice = '',
+  isShared,
   onChange,
 }: SlotOptions<T>) {
   let health: EngineHealth = { state: 'loading', model: source.model };
@@ -50,8 +54,9 @@ export function createSlot<T extends Engine>({
   let idleTimer: NodeJS.Timeout | undefined;
 
   function report(change: Omit<EngineHealth, 'model'>) {
-    health = { model: source.model, ...prepared?.fallback, ...change };
-    onChange(health);
+    const whole = { model: source.model, ...prepared?.fallback, ...change };
+    health = isShared && whole.reason ? { ...whole, reason: WITHHELD } : whole;
+    onChange(whole);
   }
 
   function notReady() {

@@ -1,10 +1,17 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import {
   ApiError,
   ERROR_STATUS,
   type ErrorCode,
   type ErrorReply,
 } from '@wayword/contract/errors';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  ConnectionError,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 import { traceOf, type Log } from '../log';
 
 declare module 'fastify' {
@@ -32,7 +39,7 @@ function frameworkRefusal(status: number): ErrorReply {
     default:
       return {
         code: 'bad_request',
-        message: 'The address or the JSON body of the request is malformed.',
+        message: "The request's address, headers or JSON body is malformed.",
       };
   }
 }
@@ -65,4 +72,30 @@ export function sendError(
     reply.header('retry-after', wait);
   }
   reply.code(ERROR_STATUS[body.code]).send(body);
+}
+
+function connectionRefusal({ code }: ConnectionError): [number, ErrorReply] {
+  // On a 408, browsers and phones know to try a new connection.
+  if (code === 'ERR_HTTP_REQUEST_TIMEOUT') {
+    return [
+      408,
+      { code: 'bad_request', message: 'The request did not arrive in time.' },
+    ];
+  }
+  const status =
+    ERROR_STATUS[code === 'HPE_HEADER_OVERFLOW' ? 'too_large' : 'bad_request'];
+  return [status, frameworkRefusal(status)];
+}
+
+/** Answers a request that stalled or is not HTTP, which no route sees. */
+export function refuseConnection(error: ConnectionError, socket: Socket) {
+  const [status, reply] = connectionRefusal(error);
+  const body = JSON.stringify(reply);
+  if (socket.writable) {
+    socket.write(
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n` +
+        `Content-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy(error);
 }

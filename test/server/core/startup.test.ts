@@ -6,12 +6,12 @@ import { startHub } from '../support/hub';
 import { tempFolder } from '../support/tempFolder';
 
 /** A server whose translator needs a file from a hub that gives `answer`. */
-async function startOnHub(answer, sources = {}) {
+async function startOnHub(answer, { env, ...sources } = {}) {
   const hub = Object.assign(await startHub(), { answer });
   const pin = hub.publish('weights.gguf', Buffer.alloc(1000));
   const { model, prepare } = fakeTranslator();
   return startFakeServer({
-    env: { MODELS_HUB: hub.url, MODELS_DIR: tempFolder() },
+    env: { MODELS_HUB: hub.url, MODELS_DIR: tempFolder(), ...env },
     translate: { model, prepare: models => models.fetch([pin]).then(prepare) },
     ...sources,
   });
@@ -73,4 +73,17 @@ it('says what to do about a refused model, and keeps the other engines', async (
   });
   expect((await server.post('/chat')).status).toBe(200);
   expect((await server.post('/ocr')).status).toBe(200);
+});
+
+it('keeps local paths to the log when others can reach the server', async () => {
+  const server = await startOnHub(response => response.writeHead(403).end(), {
+    env: { TRUSTED_PROXIES: '127.0.0.1' },
+  });
+  await eventually(() =>
+    expect(server.logs.join()).toMatch(/save it as .*weights\.gguf/),
+  );
+  const { translate } = await server.health();
+  const { message } = await outcome(server.post('/translate'));
+  expect(translate.state).toBe('failed');
+  expect(translate.reason + message).toMatch(/^[^/\\]*log says why\.$/);
 });
