@@ -1,5 +1,7 @@
+import { createRequire } from 'node:module';
+import type * as NodeJieba from '@node-rs/jieba';
+import { memoize, once } from 'es-toolkit';
 import { Converter } from 'opencc-js';
-import { memoize } from './memoize';
 
 type ChineseCode = 'zh' | 'zh-Hant';
 
@@ -15,3 +17,30 @@ const converterTo = memoize((script: ChineseCode) =>
 /** Changes the characters, never the wording. */
 export const toChineseScript = (text: string, script: ChineseCode): string =>
   converterTo(script)(text);
+
+/** A run of Chinese characters, as one group. */
+export const CHINESE_RUN = /(\p{sc=Han}+)/gu;
+
+/** The dictionary takes 60 MB, so it waits for the first Chinese text. */
+const jieba = once(() => {
+  const load = createRequire(import.meta.url);
+  const { Jieba }: typeof NodeJieba = load('@node-rs/jieba');
+  return Jieba.withDict(load('@node-rs/jieba/dict').dict);
+});
+
+/** The dictionary also holds whole phrases: 今天天气, 跑得快. */
+function splitPhrase(entry: string) {
+  const [, ...parts] =
+    /^(..)(..)$/u.exec(entry) ?? /^(.)(得)(.)$/u.exec(entry) ?? [];
+  const isWord = (part: string) => jieba().cut(part).length === 1;
+  return parts.length > 0 && parts.every(isWord) ? parts : entry;
+}
+
+/** Splits a run of either script into words. The dictionary is in simplified characters. */
+export function chineseWords(run: string): string[] {
+  const characters = [...run];
+  return jieba()
+    .cut(toChineseScript(run, 'zh'))
+    .flatMap(splitPhrase)
+    .map(word => characters.splice(0, [...word].length).join(''));
+}

@@ -1,6 +1,7 @@
 import { AUTO, LANGUAGES } from '@wayword/contract/languages';
 import type { LanguageCode, SourceCode } from '@wayword/contract/languages';
 import { scriptsIn } from '@wayword/contract/scripts';
+import { maxBy } from 'es-toolkit';
 import { languageOfGreeting } from './detection/greetings';
 import { scoreByCharacters } from './detection/han';
 import { scoreByStatistics } from './detection/statistics';
@@ -8,8 +9,15 @@ import { separateLiterals } from './literals';
 
 const WIDESPREAD = 'en es fr de it pt id ru ar hi zh'.split(' ');
 
-/** Head starts for a single word. They shrink as the text grows. */
-const HEAD_START = { likely: 3, widespread: 1 };
+/** In log-odds, for a single word. They shrink as the text grows. */
+const HEAD_START = { likely: 4.5, widespread: 2 };
+
+/** English is likely for a user of whom nothing is known. */
+function headStartOf(lang: LanguageCode, likely: readonly LanguageCode[]) {
+  return (likely.length > 0 ? likely : ['en']).includes(lang)
+    ? HEAD_START.likely
+    : HEAD_START.widespread * Number(WIDESPREAD.includes(lang));
+}
 
 /** The script that a text is written in, whatever names and terms it quotes. */
 export function mainScript(text: string) {
@@ -42,20 +50,9 @@ export function detectLanguage(
   const fit = (script === 'Han' ? scoreByCharacters : scoreByStatistics)(
     words.join(' '),
   );
-  const doubt = Math.max(1, words.length) ** -1.5;
-  const scores = candidates.map(
-    lang =>
-      fit(lang) +
-      doubt *
-        Math.max(
-          HEAD_START.likely * Number(likely.includes(lang)),
-          HEAD_START.widespread * Number(WIDESPREAD.includes(lang)),
-        ),
-  );
-  return (
-    languageOfGreeting(prose) ??
-    (candidates[scores.indexOf(Math.max(...scores))] as LanguageCode)
-  );
+  const scoreOf = (lang: LanguageCode) =>
+    fit(lang) + headStartOf(lang, likely) / (words.length || 1);
+  return languageOfGreeting(prose) ?? maxBy(candidates, scoreOf)!;
 }
 
 /** The language that a request names, or else the one that its text is in. */

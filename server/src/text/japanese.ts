@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { once } from 'es-toolkit';
 import type * as Lindera from 'lindera-wasm-nodejs-ipadic';
 
 /** An entry of the IPA dictionary. A word that it lacks has no reading. */
@@ -9,17 +10,15 @@ export interface Morpheme {
   pronunciation?: string;
 }
 
-let tokenizer: Lindera.Tokenizer | undefined;
-
 /** The dictionary takes 130 MB, so it waits for the first Japanese text. */
-function loadTokenizer() {
+const tokenizer = once(() => {
   const lindera: typeof Lindera = createRequire(import.meta.url)(
     'lindera-wasm-nodejs-ipadic',
   );
   const builder = new lindera.TokenizerBuilder();
   builder.setDictionary('embedded://ipadic');
   return builder.build();
-}
+});
 
 export const isNumeral = (morpheme: Morpheme) =>
   morpheme.partOfSpeechSubcategory1 === '数';
@@ -45,9 +44,8 @@ export const JAPANESE_RUN =
 
 /** Splits a run of Japanese letters into words, each with its endings. */
 export function japaneseWords(run: string): Morpheme[][] {
-  tokenizer ??= loadTokenizer();
   const words: Morpheme[][] = [];
-  for (const morpheme of tokenizer.tokenize(run) as Morpheme[]) {
+  for (const morpheme of tokenizer().tokenize(run) as Morpheme[]) {
     const word = words.at(-1) ?? [];
     const previous = word.at(-1);
     if (previous && isEnding(previous, morpheme)) {

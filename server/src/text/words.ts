@@ -1,18 +1,14 @@
 import type { Token } from '@wayword/contract/fields';
 import type { LanguageCode } from '@wayword/contract/languages';
+import { CHINESE_RUN, chineseWords, isChinese } from './chinese';
 import { JAPANESE_RUN, japaneseWords } from './japanese';
 import { cutAround, findLiterals } from './literals';
 
-const CHINESE_PAIR =
-  /^([我你您他她它这這那很](?=[是的想能要在有会會不也都很])|[跑走说說做写寫吃玩睡唱](?=得)|..(?=的))(.)$/u;
-
-/** Two words that Unicode's boundaries leave as one: "l’hôtel", 我想. */
-const PAIRS: Partial<Record<LanguageCode, RegExp>> = {
+/** Two words that Unicode's boundaries leave as one: "l’hôtel". */
+const ELISIONS: Partial<Record<LanguageCode, RegExp>> = {
   fr: /^((?:[cdjlmnst]|qu|jusqu|lorsqu|puisqu|quoiqu)['’])(.+)/iu,
   it: /^((?:[cdlmnstv]|un|all|dall|dell|nell|sull|quell|quest|com|cos|dov|anch|senz|tutt|mezz|bell)['’])(.+)/iu,
   ca: /^([dlmnst]['’])(.+)/iu,
-  zh: CHINESE_PAIR,
-  'zh-Hant': CHINESE_PAIR,
 };
 
 const segmenter = new Intl.Segmenter('en', { granularity: 'word' });
@@ -26,20 +22,23 @@ const hasLetter = (text: string) => /\p{L}/u.test(text);
 export const wordsOf = (text: string) => segmentsOf(text).filter(hasLetter);
 
 function splitProse(text: string, lang: LanguageCode): string[] {
+  const splitRuns = (runs: RegExp, split: (run: string) => string[]) =>
+    text
+      .split(runs)
+      .flatMap((part, index) => (index % 2 ? split(part) : segmentsOf(part)));
+  // Unicode's boundaries misplace many Chinese words, and cut a Japanese verb from its endings.
+  if (isChinese(lang)) {
+    return splitRuns(CHINESE_RUN, chineseWords);
+  }
   if (lang === 'ja') {
-    // Unicode's boundaries cut a verb from its endings, which leaves nothing to look up.
-    return text
-      .split(JAPANESE_RUN)
-      .flatMap((part, index) =>
-        index % 2
-          ? japaneseWords(part).map(word =>
-              word.map(({ surface }) => surface).join(''),
-            )
-          : segmentsOf(part),
-      );
+    return splitRuns(JAPANESE_RUN, run =>
+      japaneseWords(run).map(word =>
+        word.map(({ surface }) => surface).join(''),
+      ),
+    );
   }
   return segmentsOf(text).flatMap(
-    segment => PAIRS[lang]?.exec(segment)?.slice(1) ?? segment,
+    segment => ELISIONS[lang]?.exec(segment)?.slice(1) ?? segment,
   );
 }
 

@@ -16,6 +16,18 @@ it('reaches every listed language', () => {
 
 it.each([
   ['cheap shoes', 'en'],
+  ['warm blanket', 'en'],
+  ['Gift', 'en'],
+  ['Taxi', 'en'],
+  ['la cuenta', 'es'],
+  ['Ausgang', 'de'],
+  ['uscita', 'it'],
+  ['sortie', 'fr'],
+  ['kiitos', 'fi'],
+  ['Моя комната грязная', 'ru'],
+  ['Jeg finner ikke billetten', 'no'],
+  ['Jeg kan ikke finde billetten', 'da'],
+  ['Nemôžem nájsť lístok', 'sk'],
   ['Hello', 'en'],
   ['¡Hola!', 'es'],
   ['PLEASE DO NOT FEED THE BIRDS', 'en'],
@@ -46,6 +58,7 @@ it.each([
 
 it('does not let a likely language win a clear case', () => {
   expect(detectLanguage('Où se trouve la gare ?', ['en', 'es'])).toBe('fr');
+  expect(detectLanguage('Bahnhof', ['en', 'es'])).toBe('de');
   expect(detectLanguage('请勿吸烟', ['ja'])).toBe('zh');
 });
 

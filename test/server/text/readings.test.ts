@@ -4,6 +4,7 @@ import { readingOf } from '../../../server/src/text/readings';
 it.each([
   ['zh', '谢谢，银行在哪儿？', 'xièxie, yínháng zài nǎr?'],
   ['zh', '他跑得快。\n西安有Wi-Fi', "tā pǎo de kuài.\nxī'ān yǒu Wi-Fi"],
+  ['zh', '请问火车站在哪个门', 'qǐngwèn huǒchēzhàn zài nǎgè mén'],
   ['zh-Hant', '請問銀行在哪裡？', 'qǐngwèn yínháng zài nǎlǐ?'],
   ['ja', '私は東京へ行きました。', 'watashi wa tōkyō e ikimashita.'],
   ['ja', 'コーヒーを一杯ください', 'kōhī o ippai kudasai'],

@@ -1,7 +1,7 @@
 import { languageOf } from '@wayword/contract/languages';
 import type { LanguageCode } from '@wayword/contract/languages';
+import { memoize } from 'es-toolkit';
 import { readCldr } from '../cldr';
-import { memoize } from '../memoize';
 
 interface CharactersFile {
   main: Record<

@@ -22,7 +22,7 @@ const EVERYDAY: Partial<Record<LanguageCode, Set<string>>> = {
 const CHINESE_SENTENCE = /[我是，。？！]|\p{Script=Han}{12}/u;
 
 /** One sign of another language outweighs any head start. */
-const MISFIT = -4;
+const MISFIT = -10;
 
 /** For text in Chinese characters alone: counts those that a language doesn't use against it. */
 export function scoreByCharacters(text: string) {

@@ -4,6 +4,7 @@ import type { LanguageCode } from '@wayword/contract/languages';
 import { eld } from 'eld/medium';
 import { francAll } from 'franc-all';
 import { countForeignLetters } from './alphabets';
+import { scoreByCommonWords } from './commonWords';
 import { countTelltales } from './telltales';
 
 /**
@@ -58,12 +59,16 @@ const COMMON = new Set([...KNOWN_TO_ELD, 'af', 'id', 'sw']);
 
 /** Text in a language that eld knows scores about 3, and other text less than this. */
 const STRANGE_TEXT = 2.4;
+/** All else being equal, a language loses to the relative whose score it borrows. */
+const BORROWING_COST = 0.025;
+
+/** In log-odds, fitted by logistic regression on words, phrases and sentences. */
 const WEIGHTS = {
-  borrowedScore: -0.025,
-  rareLanguage: -0.3,
-  telltale: 0.875,
-  foreignLetter: -1,
-  trigramsPerCharacter: 0.04,
+  ngrams: 0.44,
+  trigrams: 0.35,
+  telltale: 3,
+  foreignLetter: -6.4,
+  rareLanguage: -2.7,
 };
 
 function scoreByNgrams(text: string) {
@@ -78,7 +83,7 @@ function scoreByNgrams(text: string) {
     const borrowed = relative
       ? odds(scores[relative])
       : Math.min(best, STRANGE_TEXT);
-    return Math.max(odds(scores[lang]), borrowed + WEIGHTS.borrowedScore);
+    return Math.max(odds(scores[lang]), borrowed - BORROWING_COST);
   };
 }
 
@@ -89,7 +94,7 @@ function scoreByTrigrams(text: string) {
     ranking.map(([code, score]) => [OUR_CODES.get(code), score]),
   );
   const middling = ranking[ranking.length >> 1]?.[1] ?? 1;
-  const weight = WEIGHTS.trigramsPerCharacter * Math.min(text.length - 10, 100);
+  const weight = Math.min(text.length - 10, 100);
   return (lang: LanguageCode) => weight * ((scores.get(lang) ?? middling) - 1);
 }
 
@@ -98,15 +103,17 @@ export function scoreByStatistics(text: string) {
   const sample = text.slice(0, 300).toLowerCase();
   const ngrams = scoreByNgrams(sample);
   const trigrams = scoreByTrigrams(sample);
+  const commonWords = scoreByCommonWords(sample);
   const telltales = countTelltales(sample);
   const foreignLetters = countForeignLetters(sample);
   // In a long text, a stray name or loanword means less.
   const dilution = Math.sqrt(Math.max(1, sample.length / 25));
   return (lang: LanguageCode) =>
-    ngrams(lang) +
-    trigrams(lang) +
+    WEIGHTS.ngrams * ngrams(lang) * Math.sqrt(sample.length) +
+    WEIGHTS.trigrams * trigrams(lang) +
+    commonWords(lang) +
     (WEIGHTS.telltale * telltales(lang) +
-      WEIGHTS.foreignLetter * foreignLetters(lang) +
-      WEIGHTS.rareLanguage * Number(!COMMON.has(lang))) /
-      dilution;
+      WEIGHTS.foreignLetter * foreignLetters(lang)) /
+      dilution +
+    WEIGHTS.rareLanguage * Number(!COMMON.has(lang));
 }

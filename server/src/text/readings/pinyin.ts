@@ -1,6 +1,5 @@
 import { customPinyin, pinyin } from 'pinyin-pro';
-import { toChineseScript } from '../chinese';
-import { splitIntoTokens } from '../words';
+import { CHINESE_RUN, chineseWords, toChineseScript } from '../chinese';
 
 // Everyday words whose last syllable loses its tone or its vowel.
 customPinyin({
@@ -33,8 +32,7 @@ function readParticle(word: string, before = '') {
 
 function readRun(run: string) {
   const syllables = pinyin(run, { type: 'array' });
-  return splitIntoTokens(run, 'zh')
-    .map(({ text }) => text)
+  return chineseWords(run)
     .map((word, index, words) => {
       const spelt = syllables.splice(0, [...word].length).join(' ');
       return (
@@ -51,7 +49,4 @@ function readRun(run: string) {
 
 /** Pinyin with tone marks, word by word. The library's word list is in simplified characters. */
 export const readChinese = (text: string) =>
-  toChineseScript(text, 'zh').replace(
-    /\p{sc=Han}+/gu,
-    run => ` ${readRun(run)} `,
-  );
+  toChineseScript(text, 'zh').replace(CHINESE_RUN, run => ` ${readRun(run)} `);
