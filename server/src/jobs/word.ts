@@ -3,6 +3,7 @@ import { cutToFit } from '@wayword/contract/chunks';
 import type { CallContext } from '@wayword/contract/stream';
 import type { TranslationTask, Translator, WithEngine } from '../engines/types';
 import { resolveSource } from '../text/detect';
+import { regroupAmounts } from '../text/numbers/separators';
 import { wordsOf } from '../text/words';
 import { PLAIN, askerOn } from './translate/attempt';
 import type { Ask } from './translate/attempt';
@@ -26,7 +27,7 @@ async function inSentence(
   return {
     translation: isSound
       ? text
-      : usableText(await translateSentence(ask, task)),
+      : usableText(await translateSentence(ask, task), task),
   };
 }
 
@@ -38,7 +39,7 @@ async function withMeanings(
     translateSentence(ask, task),
     guessMeanings(ask, task),
   ]);
-  const translation = usableText(attempt);
+  const translation = usableText(attempt, task);
   return {
     translation,
     alternatives: await confirmMeanings(ask, task, translation, guesses),
@@ -67,5 +68,6 @@ export async function lookUpWord(
           ? inSentence(ask, task, sentence)
           : withMeanings(ask, task);
       });
-  return { ...reply, ...(await readingsOf(task, reply.translation)) };
+  const translation = regroupAmounts(reply.translation, task);
+  return { ...reply, translation, ...(await readingsOf(task, translation)) };
 }

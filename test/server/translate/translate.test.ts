@@ -1,15 +1,16 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { translate } from '../../../server/src/jobs/translate';
 import { runScripted } from './scriptedTranslator';
 
 const run = (...input) => runScripted(translate, ...input);
 const textOf = async (...input) => (await run(...input).reply).translatedText;
 const untilAborted = ({ signal }) =>
-  new Promise((_, reject) =>
-    signal.addEventListener('abort', () => reject(signal.reason)),
-  );
+  new Promise((_, reject) => {
+    signal.throwIfAborted();
+    signal.addEventListener('abort', () => reject(signal.reason));
+  });
 
 describe('what needs no model', () => {
   it('returns text that is in the target language already, and streams nothing', async () => {
@@ -90,6 +91,46 @@ describe('what the model must not change', () => {
     ],
   ])('keeps %s', async (_, text, script, expected) => {
     expect(await textOf({ text }, script)).toBe(expected);
+  });
+
+  it.each([
+    ['1.100.550', '1,100,550'],
+    ['250.000.000', '250,000,000'],
+    ['1.234,50', '1,234.50'],
+    ['612.345.678', '612.345.678'],
+    ['10.100.200.250', '10.100.200.250'],
+    ['12.05.2027', '12.05.2027'],
+    ['example.org/a-1.500', 'example.org/a-1.500'],
+  ])('writes a copied German %s as %s in English', async (number, expected) => {
+    const request = {
+      text: `Hier steht ${number}`,
+      source: 'de',
+      target: 'en',
+    };
+    const script = ({ text }) => text.replace('Hier steht', 'It says');
+    expect(await textOf(request, script)).toBe(`It says ${expected}`);
+  });
+
+  it('regroups the prices that the model never sees', async () => {
+    expect(
+      await textOf(
+        { text: 'Soup 1,500\nFish 2,900' },
+        { Soup: 'Sopa', Fish: 'Pescado' },
+      ),
+    ).toBe('Sopa 1.500\nPescado 2.900');
+  });
+
+  it('finds the foreign line of a sign that is mostly in the target language', async () => {
+    const english = 'Please keep your ticket until the end of the trip';
+    const { reply, calls } = run(
+      { text: `${english}\nВыход`, source: 'auto', target: 'en' },
+      { Выход: 'Exit' },
+    );
+    expect(await reply).toMatchObject({
+      translatedText: `${english}\nExit`,
+      detectedLang: 'ru',
+    });
+    expect(calls).toHaveLength(1);
   });
 
   it('spaces sentences as the target language does, and adds readings and words', async () => {
@@ -214,6 +255,27 @@ describe('other ways', () => {
     expect(await textOf({ text: 'It is cold.' }, script)).toBe('Hace frío.');
   });
 
+  it('goes through English, but only when nothing else worked', async () => {
+    const request = { text: 'Unsinn', source: 'de', target: 'th' };
+    const { reply, calls } = run(
+      request,
+      ({ text, source, target }) =>
+        ({ 'de en': 'nonsense', 'en th': 'ไร้สาระ' })[`${source} ${target}`] ??
+        text,
+    );
+    expect((await reply).translatedText).toBe('ไร้สาระ');
+    expect(calls.findIndex(({ target }) => target === 'en')).toBe(
+      calls.length - 2,
+    );
+    await expect(textOf(request)).rejects.toThrow('from German into Thai');
+  });
+
+  it('gives up on hundreds of clauses after a few calls', async () => {
+    const { reply, calls } = run({ text: 'so, '.repeat(500) }, () => '');
+    await expect(reply).rejects.toMatchObject({ code: 'bad_model_output' });
+    expect(calls.length).toBeLessThan(20);
+  });
+
   it('lets a name stand, and does not sample for another', async () => {
     const script = ({ text, temperature }) => (temperature ? 'Coche' : text);
     expect(await textOf({ text: 'Taxi' }, script)).toBe('Taxi');
@@ -222,7 +284,7 @@ describe('other ways', () => {
   it('leaves a stubborn row of a menu as it is, but not most rows', async () => {
     const request = { text: 'Tea 2.00\nHaggis 9.00\nMilk 1.50', target: 'ru' };
     expect(await textOf(request, { Tea: 'Чай', Milk: 'Молоко' })).toBe(
-      'Чай 2.00\nHaggis 9.00\nМолоко 1.50',
+      'Чай 2.00\n[Haggis] 9.00\nМолоко 1.50',
     );
     await expect(textOf(request, { Tea: 'Чай' })).rejects.toMatchObject({
       code: 'bad_model_output',
@@ -263,6 +325,36 @@ describe('streaming', () => {
     answer['Go.']('Ve.');
     expect((await reply).translatedText).toBe('Ve. Para. Ve.');
     expect(updates).toEqual(['Ve. ', 'Para. ', 'Ve.']);
+  });
+
+  it('leaves the engine room for others beside a thousand lines', async () => {
+    const lines = Array.from({ length: 1000 }, (_, index) =>
+      String.fromCodePoint(0xac00 + index),
+    );
+    const client = new AbortController();
+    const { reply, calls } = run(
+      { text: lines.join('\n'), source: 'ko' },
+      untilAborted,
+      client.signal,
+    );
+    await settle();
+    expect(calls).toHaveLength(24);
+    client.abort();
+    await expect(reply).rejects.toMatchObject({ name: 'AbortError' });
+  });
+
+  it('shows signs of life, but no unchecked text, while a sentence takes long', async () => {
+    vi.useFakeTimers({ toFake: ['performance'] });
+    onTestFinished(() => vi.useRealTimers());
+    const { reply, updates } = run({ text: 'Go away.' }, ({ onText }) => {
+      for (const token of 'Vete.') {
+        vi.advanceTimersByTime(2000);
+        onText(token);
+      }
+      return 'Vete.';
+    });
+    await reply;
+    expect(updates).toEqual([undefined, undefined, 'Vete.']);
   });
 
   it('stops when the client leaves', async () => {

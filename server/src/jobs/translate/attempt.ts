@@ -13,14 +13,7 @@ import { NUMERAL } from '../../text/numbers/numerals';
 import { checkTranslation } from './checks';
 import { sizeOf, wrong } from './checks/findings';
 import type { Finding } from './checks/findings';
-import {
-  calmCapitals,
-  hide,
-  keepOutline,
-  regroupThousands,
-  rephrase,
-  reword,
-} from './wording';
+import { calmCapitals, hide, keepOutline, rephrase, reword } from './wording';
 import type { Rewording } from './wording';
 
 /** One way to ask the model. */
@@ -48,7 +41,7 @@ export const findLiteralsAndNumbers = (text: string) => [
 ];
 
 const hiding = (find: (text: string) => Span[]): Way => ({
-  steps: [regroupThousands, hide(find), calmCapitals, keepOutline],
+  steps: [hide(find), calmCapitals, keepOutline],
 });
 
 export const PLAIN = hiding(findLiterals);
@@ -85,6 +78,7 @@ function tokenBudget({ text, target }: TranslationTask) {
 export function askerOn(
   { generator, prompter }: Translator,
   signal: AbortSignal,
+  onText?: () => void,
 ): Ask {
   // Every question in a batch listens to it.
   setMaxListeners(0, signal);
@@ -96,6 +90,7 @@ export function askerOn(
       ...sampling,
       maxTokens: tokenBudget(task),
       signal,
+      onText,
     });
     const reply = generated.text.trim();
     // Models mix the two Chinese scripts.

@@ -1,14 +1,31 @@
 import type { TranslateReply, TranslateRequest } from '@wayword/contract/api';
+import { AUTO } from '@wayword/contract/languages';
+import { isWrittenIn } from '@wayword/contract/scripts';
+import { splitSentences } from '@wayword/contract/sentences';
 import type { CallContext } from '@wayword/contract/stream';
 import type {
   TranslationTask,
   Translator,
   WithEngine,
 } from '../../engines/types';
-import { resolveSource } from '../../text/detect';
+import { detectLanguage, resolveSource } from '../../text/detect';
+import { hasProse } from '../../text/literals';
 import { splitIntoTokens } from '../../text/words';
 import { readingsOf, withoutModel } from './shared';
 import { translateText } from './text';
+
+/** A sign may be mostly in the target language, and have lines in another script that are not. */
+function sourceOf(request: TranslateRequest) {
+  const source = resolveSource(request);
+  if (request.source !== AUTO || source !== request.target) {
+    return source;
+  }
+  const foreign = splitSentences(request.text, source)
+    .map(({ text }) => text)
+    .filter(line => !isWrittenIn(line, source) && hasProse(line))
+    .join('\n');
+  return foreign ? detectLanguage(foreign, request.likely) : source;
+}
 
 export async function translate(
   withEngine: WithEngine<Translator>,
@@ -18,7 +35,7 @@ export async function translate(
   const { text, target } = request;
   const task: TranslationTask = {
     text,
-    source: resolveSource(request),
+    source: sourceOf(request),
     target,
   };
   let translatedText = withoutModel(task);

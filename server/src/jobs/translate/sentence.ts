@@ -1,4 +1,5 @@
 import { ApiError } from '@wayword/contract/errors';
+import { languageName } from '@wayword/contract/languages';
 import { writesSpaces } from '@wayword/contract/scripts';
 import { gapIn } from '@wayword/contract/sentences';
 import type { TranslationTask } from '../../engines/types';
@@ -20,12 +21,19 @@ import { reword } from './wording';
 const SAMPLES = [sampled(1, 0.7), sampled(2, 0.7)];
 
 const CLAUSE_END = /[,;:،]\s|[，；：]|\s[–—-]\s/g;
+/** More would read as a word list, and each piece costs several calls. */
+const MOST_CUTS = 12;
 
 export const isUsable = ({ finding }: Attempt) => !finding || finding.isDoubt;
 
 /** The first that is faultless, or else the first that may be right. */
 const best = (attempts: Attempt[]) =>
   attempts.find(({ finding }) => !finding) ?? attempts.find(isUsable);
+
+const checked = (task: TranslationTask, text: string): Attempt => ({
+  text,
+  finding: checkTranslation(task, text),
+});
 
 /** The other ways to word a task, less those that would repeat the first question. */
 function newWordings(task: TranslationTask) {
@@ -46,18 +54,18 @@ function cutsFor(fault: Fault, text: string) {
   ];
 }
 
-/** The last resort, as it reads least well: what lies between the pieces never reaches the model. */
+/** It reads less well, but what lies between the pieces never reaches the model. */
 async function translateInPieces(
   ask: Ask,
   task: TranslationTask,
   fault: Fault,
 ): Promise<Attempt[]> {
-  const parts = cutAround(task.text, cutsFor(fault, task.text));
-  if (parts.length === 1) {
+  const cuts = cutsFor(fault, task.text);
+  if (cuts.length === 0 || cuts.length > MOST_CUTS) {
     return [];
   }
   const pieces = await Promise.all(
-    parts.map(async (part, index): Promise<Attempt> => {
+    cutAround(task.text, cuts).map(async (part, index): Promise<Attempt> => {
       const [words] =
         /[¿¡]?\p{L}(?:.*[\p{L}\p{M}\p{N}\p{Sentence_Terminal}])?/u.exec(part) ??
         [];
@@ -77,9 +85,27 @@ async function translateInPieces(
     .join('')
     .replace(/ +/g, ' ')
     .trim();
-  return pieces.every(isUsable)
-    ? [{ text, finding: checkTranslation(task, text) }]
-    : [];
+  return pieces.every(isUsable) ? [checked(task, text)] : [];
+}
+
+/** The last resort, since English loses gender and politeness on the way. Models know it best. */
+async function translateThroughEnglish(
+  ask: Ask,
+  task: TranslationTask,
+): Promise<Attempt[]> {
+  if (task.source === 'en' || task.target === 'en') {
+    return [];
+  }
+  const english = await tryWays(ask, { ...task, target: 'en' });
+  if (english.finding) {
+    return [];
+  }
+  const onward = await tryWays(ask, {
+    ...task,
+    text: english.text,
+    source: 'en',
+  });
+  return isUsable(onward) ? [checked(task, onward.text)] : [];
 }
 
 /** Asks plainly, and if that goes amiss, in the other ways all at once. */
@@ -106,14 +132,21 @@ export async function translateSentence(
   if (!whole.finding || whole.finding.isDoubt) {
     return whole;
   }
-  return best(await translateInPieces(ask, task, whole.finding.fault)) ?? whole;
+  return (
+    best(await translateInPieces(ask, task, whole.finding.fault)) ??
+    best(await translateThroughEnglish(ask, task)) ??
+    whole
+  );
 }
 
-export function usableText({ text, finding }: Attempt): string {
+export function usableText(
+  { text, finding }: Attempt,
+  { source, target }: TranslationTask,
+): string {
   if (finding && !finding.isDoubt) {
     throw new ApiError(
       'bad_model_output',
-      `The translation ${FAULTS[finding.fault]}, and other tries did no better. Try other words.`,
+      `The translation from ${languageName(source)} into ${languageName(target)} ${FAULTS[finding.fault]}, and other tries did no better. Try other words.`,
     );
   }
   return text;

@@ -1,14 +1,25 @@
 import { isWrittenIn } from '@wayword/contract/scripts';
 import type { CallContext } from '@wayword/contract/stream';
+import { memoize } from 'es-toolkit';
+import PQueue from 'p-queue';
 import type { TranslationTask, Translator } from '../../engines/types';
 import { detectLanguage } from '../../text/detect';
-import { memoize } from '../../text/memoize';
+import { regroupAmounts } from '../../text/numbers/separators';
+import { wordsOf } from '../../text/words';
 import { askerOn } from './attempt';
 import type { Ask, Attempt } from './attempt';
 import { isUsable, translateSentence, usableText } from './sentence';
 import { withoutModel } from './shared';
 import { splitIntoUnits } from './units';
 import { isSentence } from './wording';
+
+/** Enough to keep the engine's batches full, and few enough that other requests get in between. */
+const UNITS_AT_ONCE = 24;
+const LONGEST_SILENCE_MS = 3000;
+const MOST_WORDS_IN_ROW = 12;
+
+const isRow = (text: string) =>
+  !isSentence(text) && wordsOf(text).length <= MOST_WORDS_IN_ROW;
 
 /** Under half of a list's rows may stay as they are. */
 const rowsToSpare = (text: string) =>
@@ -30,36 +41,58 @@ async function translateUnit(
 }
 
 /**
- * Puts every sentence to the model at once, for the engine to batch, and
+ * The app gives up on a silent server, and on a slow one a sentence takes long.
+ * So the model's tokens are told, now and then, as updates with no text.
+ */
+function signsOfLife({ onUpdate }: CallContext) {
+  let lastSign = performance.now();
+  return () => {
+    if (performance.now() - lastSign >= LONGEST_SILENCE_MS) {
+      lastSign = performance.now();
+      onUpdate?.({});
+    }
+  };
+}
+
+/**
+ * Puts the sentences to the model together, for the engine to batch, and
  * streams those that passed their checks in order.
  */
 export async function translateText(
   engine: Translator,
   task: TranslationTask,
-  { signal, onUpdate }: CallContext,
+  context: CallContext,
 ): Promise<string> {
   const ended = new AbortController();
-  const ask = askerOn(engine, AbortSignal.any([signal, ended.signal]));
+  const signal = AbortSignal.any([context.signal, ended.signal]);
+  const ask = askerOn(engine, signal, signsOfLife(context));
+  const queue = new PQueue({ concurrency: UNITS_AT_ONCE });
   const attemptAt = memoize((text: string) =>
-    translateUnit(ask, { ...task, text }),
+    queue.add(() => translateUnit(ask, { ...task, text }), {
+      throwOnTimeout: true,
+    }),
   );
   const units = splitIntoUnits(task.text, task.source, task.target);
-  const all = Promise.allSettled(units.map(({ text }) => attemptAt(text)));
+  // This starts them all. A failure is met below, in its turn.
+  Promise.allSettled(units.map(({ text }) => attemptAt(text)));
   let spareRows = rowsToSpare(task.text);
   let translation = '';
   try {
     for (const { before, text, after } of units) {
       const attempt = await attemptAt(text);
-      // A dish in its own words is more use than no menu. A sentence is not.
-      const staysAsItIs =
-        !isUsable(attempt) && !isSentence(text) && spareRows-- > 0;
-      const piece = before + (staysAsItIs ? text : usableText(attempt)) + after;
-      onUpdate?.({ text: piece });
+      // A dish in its own words is more use than no menu. Brackets keep French "Pain" from passing as English.
+      const words =
+        !isUsable(attempt) && isRow(text) && spareRows-- > 0
+          ? `[${text}]`
+          : usableText(attempt, task);
+      const piece = regroupAmounts(before + words + after, task);
+      context.onUpdate?.({ text: piece });
       translation += piece;
     }
     return translation;
   } finally {
+    queue.clear();
     ended.abort();
-    await all;
+    await queue.onIdle();
   }
 }

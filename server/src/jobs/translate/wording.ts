@@ -3,11 +3,10 @@ import type { LanguageCode, Script } from '@wayword/contract/languages';
 import type { TranslationTask } from '../../engines/types';
 import { cutAround, spansOf } from '../../text/literals';
 import type { Span } from '../../text/literals';
-import { memoize } from '../../text/memoize';
 import { capitalise } from '../../text/words';
 
 /** A text as it is put to the model, and the way back from the model's reply. */
-export interface Wording {
+interface Wording {
   text: string;
   restore(reply: string): string;
 }
@@ -124,29 +123,3 @@ export const rephrase: Rewording = (text, { target }) => {
       /^\p{Lu}/u.test(text) ? capitalise(reply, target) : reply,
   };
 };
-
-const separatorsOf = memoize((lang: LanguageCode) => {
-  const [group, decimal] = new Intl.NumberFormat(lang, {
-    numberingSystem: 'latn',
-  })
-    .format(10000.5)
-    .replace(/\d/g, '');
-  return { group, decimal };
-});
-
-/** Models copy German "1.500" into English, where it reads as one and a half. */
-export const regroupThousands: Rewording = (text, { source, target }) => ({
-  text,
-  restore: reply =>
-    reply.replace(
-      /(?<![\w.,/=])[1-9]\d{0,2}([.,])\d{3}(?![.,]?\d)/g,
-      (number, mark) => {
-        const { group = '', decimal } = separatorsOf(target);
-        const misleads =
-          mark === decimal &&
-          mark === separatorsOf(source).group &&
-          text.includes(number);
-        return misleads ? number.replace(mark, group) : number;
-      },
-    ),
-});

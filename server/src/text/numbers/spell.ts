@@ -1,6 +1,6 @@
 import type { LanguageCode } from '@wayword/contract/languages';
+import { memoize } from 'es-toolkit';
 import { readCldr } from '../cldr';
-import { memoize } from '../memoize';
 
 /**
  * CLDR's rules for spelling numbers, by set. A rule such as ["20", "twenty[-→→];"]

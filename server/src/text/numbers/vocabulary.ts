@@ -1,6 +1,6 @@
 import type { LanguageCode } from '@wayword/contract/languages';
+import { memoize } from 'es-toolkit';
 import { localesOf } from '../cldr';
-import { memoize } from '../memoize';
 import { spellingsOf } from './spell';
 
 const range = (count: number, step = 1) =>
