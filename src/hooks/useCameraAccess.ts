@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { checkCamera } from '../store/scanPhoto';
+import { checkCamera } from '../store/permissions';
 
 /** Whether the camera may be used, checked each time the screen comes into view. */
 export function useCameraAccess() {

@@ -13,25 +13,6 @@ import { scanChanged } from './slices/scan';
 import { hideFailure, showToast, type Toast } from './slices/toast';
 import type { AppThunk } from './types';
 
-/** Asks for the camera the first time. After that it only looks, since the settings may have changed. */
-export const checkCamera =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { permissions }) => {
-    const { camera } = getState().scan;
-    if (camera === 'asking') {
-      return;
-    }
-    if (camera === 'unasked') {
-      dispatch(scanChanged({ camera: 'asking' }));
-    }
-    const answer =
-      camera === 'unasked'
-        ? permissions.request('camera')
-        : permissions.isGranted('camera');
-    const isGranted = await answer.catch(() => false);
-    dispatch(scanChanged({ camera: isGranted ? 'granted' : 'denied' }));
-  };
-
 const extractText =
   (photo: Photo, signal: AbortSignal): AppThunk<Promise<OcrReply>> =>
   async (dispatch, getState) => {
