@@ -162,3 +162,14 @@ describe('chat', () => {
     expect(tutor.calls.map(call => call.written)).toEqual(['']);
   });
 });
+
+it('counts no tokens of a history that is far too long', async () => {
+  const sizes = [];
+  const tutor = scriptedTutor(
+    () => 'Hola.',
+    prompt => sizes.push(JSON.stringify(prompt).length) > 1,
+  );
+  const history = Array(19).fill(assistant('長'.repeat(8000)));
+  await tutor.run(chat, { messages: [...history, ...HELLO.messages] });
+  expect(Math.max(...sizes)).toBeLessThan(25_000);
+});

@@ -1,6 +1,8 @@
+import { setImmediate as nextCycle } from 'node:timers/promises';
 import type { ChatReply, ChatRequest } from '@wayword/contract/api';
 import { ApiError } from '@wayword/contract/errors';
 import type { CallContext } from '@wayword/contract/stream';
+import { sumBy } from 'es-toolkit';
 import type { Generator, Turn, WithEngine } from '../../engines/types';
 import { createLoopGuard } from '../tutor/loopGuard';
 import { writeUntil } from '../tutor/writeUntil';
@@ -8,15 +10,21 @@ import { chatPrompt } from './prompt';
 
 export const MAX_REPLY_TOKENS = 512;
 const TRIES = 2;
+/** In characters. More could not fit, and counting its tokens would hold up every other request. */
+const LONGEST_HISTORY = 24_000;
 
 /** Drops the oldest messages until the rest fit beside the instruction and `about`. */
 async function fittingPrompt(generator: Generator, request: ChatRequest) {
   for (const oldest of request.messages.keys()) {
     const messages = request.messages.slice(oldest);
+    if (sumBy(messages, ({ text }) => text.length) > LONGEST_HISTORY) {
+      continue;
+    }
     const prompt = chatPrompt({ ...request, messages });
     if (await generator.fits(prompt, MAX_REPLY_TOKENS)) {
       return prompt;
     }
+    await nextCycle();
   }
   throw new ApiError(
     'too_large',
