@@ -66,7 +66,7 @@ export const transcribeReply = z.object({
 });
 export type TranscribeReply = z.infer<typeof transcribeReply>;
 
-export const chatMessage = z.discriminatedUnion('role', [
+const chatMessage = z.discriminatedUnion('role', [
   z.object({ role: z.literal('user'), text: filledText(LIMITS.userMessage) }),
   z.object({
     role: z.literal('assistant'),
@@ -127,7 +127,7 @@ export const ENGINE_NAMES = [
 ] as const;
 export type EngineName = (typeof ENGINE_NAMES)[number];
 
-export const engineHealth = z.object({
+const engineHealth = z.object({
   state: z.enum(['loading', 'ready', 'failed']),
   model: z.string(),
   progress: z.number().min(0).max(1).optional(),

@@ -9,7 +9,7 @@ interface Range {
   to: number;
 }
 
-export interface OwnWord extends Range {
+interface OwnWord extends Range {
   /** As it was given. */
   word: string;
 }

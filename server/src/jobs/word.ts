@@ -4,12 +4,14 @@ import type { CallContext } from '@wayword/contract/stream';
 import type { TranslationTask, Translator, WithEngine } from '../engines/types';
 import { resolveSource } from '../text/detect';
 import { regroupAmounts } from '../text/numbers/separators';
+import { readingsOf } from '../text/readings';
 import { wordsOf } from '../text/words';
 import { PLAIN, askerOn } from './translate/attempt';
 import type { Ask } from './translate/attempt';
 import { confirmMeanings, guessMeanings } from './translate/meanings';
-import { translateSentence, usableText } from './translate/sentence';
-import { readingsOf, withoutModel } from './translate/shared';
+import { usableText } from './translate/refusal';
+import { translateSentence } from './translate/sentence';
+import { withoutModel } from './translate/withoutModel';
 
 /** More extra words than this, and the model has translated the sentence. */
 const EXTRA_WORDS = 2;

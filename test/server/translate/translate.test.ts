@@ -267,7 +267,13 @@ describe('other ways', () => {
     expect(calls.findIndex(({ target }) => target === 'en')).toBe(
       calls.length - 2,
     );
-    await expect(textOf(request)).rejects.toThrow('from German into Thai');
+    await expect(textOf(request)).rejects.toMatchObject({
+      code: 'unsupported_language',
+      message: expect.stringContaining('from German into Thai'),
+    });
+    await expect(textOf(request, () => '')).rejects.toMatchObject({
+      code: 'bad_model_output',
+    });
   });
 
   it('gives up on hundreds of clauses after a few calls', async () => {

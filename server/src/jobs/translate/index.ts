@@ -10,9 +10,10 @@ import type {
 } from '../../engines/types';
 import { detectLanguage, resolveSource } from '../../text/detect';
 import { hasProse } from '../../text/literals';
+import { readingsOf } from '../../text/readings';
 import { splitIntoTokens } from '../../text/words';
-import { readingsOf, withoutModel } from './shared';
 import { translateText } from './text';
+import { withoutModel } from './withoutModel';
 
 /** A sign may be mostly in the target language, and have lines in another script that are not. */
 function sourceOf(request: TranslateRequest) {

@@ -1,5 +1,3 @@
-import { ApiError } from '@wayword/contract/errors';
-import { languageName } from '@wayword/contract/languages';
 import { writesSpaces } from '@wayword/contract/scripts';
 import { gapIn } from '@wayword/contract/sentences';
 import type { TranslationTask } from '../../engines/types';
@@ -14,7 +12,6 @@ import {
 } from './attempt';
 import type { Ask, Attempt, Way } from './attempt';
 import { checkTranslation } from './checks';
-import { FAULTS } from './checks/findings';
 import type { Fault } from './checks/findings';
 import { reword } from './wording';
 
@@ -137,17 +134,4 @@ export async function translateSentence(
     best(await translateThroughEnglish(ask, task)) ??
     whole
   );
-}
-
-export function usableText(
-  { text, finding }: Attempt,
-  { source, target }: TranslationTask,
-): string {
-  if (finding && !finding.isDoubt) {
-    throw new ApiError(
-      'bad_model_output',
-      `The translation from ${languageName(source)} into ${languageName(target)} ${FAULTS[finding.fault]}, and other tries did no better. Try other words.`,
-    );
-  }
-  return text;
 }

@@ -8,9 +8,10 @@ import { regroupAmounts } from '../../text/numbers/separators';
 import { wordsOf } from '../../text/words';
 import { askerOn } from './attempt';
 import type { Ask, Attempt } from './attempt';
-import { isUsable, translateSentence, usableText } from './sentence';
-import { withoutModel } from './shared';
+import { usableText } from './refusal';
+import { isUsable, translateSentence } from './sentence';
 import { splitIntoUnits } from './units';
+import { withoutModel } from './withoutModel';
 import { isSentence } from './wording';
 
 /** Enough to keep the engine's batches full, and few enough that other requests get in between. */

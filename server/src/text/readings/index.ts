@@ -41,3 +41,12 @@ export async function readingOf(text: string, lang: LanguageCode) {
   const reading = await READERS[languageOf(lang).scripts[0]]?.(plain, lang);
   return reading && isLatin(reading) ? reading.normalize() : undefined;
 }
+
+/** The readings of a text and of its translation, as replies name them. */
+export const readingsOf = async (
+  task: { text: string; source: LanguageCode; target: LanguageCode },
+  translation: string,
+) => ({
+  romanization: await readingOf(translation, task.target),
+  sourceRomanization: await readingOf(task.text, task.source),
+});

@@ -1,7 +1,6 @@
 import type { TranslationTask } from '../../engines/types';
 import { isChinese, toChineseScript } from '../../text/chinese';
 import { hasProse } from '../../text/literals';
-import { readingOf } from '../../text/readings';
 
 /** The translation, where it takes no model. */
 export function withoutModel({ text, source, target }: TranslationTask) {
@@ -12,11 +11,3 @@ export function withoutModel({ text, source, target }: TranslationTask) {
     ? toChineseScript(text, target)
     : undefined;
 }
-
-export const readingsOf = async (
-  { text, source, target }: TranslationTask,
-  translation: string,
-) => ({
-  romanization: await readingOf(translation, target),
-  sourceRomanization: await readingOf(text, source),
-});
