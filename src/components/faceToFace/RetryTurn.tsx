@@ -15,7 +15,7 @@ export default memo(function RetryTurn({ turn }: Props) {
   const canTakeTurn = useAppSelector(selectCanTakeTurn);
   return (
     <Inline wrap style={styles.row}>
-      <AppText variant="small" tone="danger">
+      <AppText variant="small" tight tone="danger">
         Not translated
       </AppText>
       <Chip

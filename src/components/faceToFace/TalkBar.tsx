@@ -54,7 +54,7 @@ export default memo(function TalkBar({
         }
       />
       <Tappable
-        aria-label={`Talk in ${name}`}
+        aria-label={`Talk in ${name === nativeName ? name : `${name} (${nativeName})`}`}
         disabled={!canTakeTurn}
         onPress={() => dispatch(talk(side))}
         style={[styles.talk, { backgroundColor }]}

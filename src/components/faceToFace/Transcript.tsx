@@ -70,7 +70,7 @@ export default memo(function Transcript({ lang, heard }: Props) {
         </View>
         {isEmpty &&
           (heard === undefined ? (
-            <AppText variant="heading" tone="secondary" centred>
+            <AppText variant="heading" tone="secondary" centred tight>
               {invitationIn(lang)}
             </AppText>
           ) : (

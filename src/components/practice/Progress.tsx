@@ -26,6 +26,7 @@ export default memo(function Progress({ cards, now, onCards }: Props) {
     return (
       <StateView
         glyph={ChartColumn}
+        title="Your progress"
         message="Study a few cards, and your streak and reviews will show here."
         action={{ label: 'Start a deck', onPress: onCards }}
       />

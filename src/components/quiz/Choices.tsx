@@ -3,7 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { corner, space, themedStyles } from '../../theme';
-import { AppText, Icon, Tappable, useAnnouncement } from '../ui';
+import { AppText, Icon, Revealed, Tappable, useAnnouncement } from '../ui';
 
 const MARKS = {
   correct: { glyph: CircleCheck, tone: 'accent' },
@@ -49,7 +49,11 @@ export default memo(function Choices({
             <AppText variant="large" style={styles.text}>
               {choice}
             </AppText>
-            {mark && <Icon {...MARKS[mark]} />}
+            {mark && (
+              <Revealed>
+                <Icon {...MARKS[mark]} />
+              </Revealed>
+            )}
           </Tappable>
         );
       })}

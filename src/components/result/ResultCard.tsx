@@ -35,7 +35,6 @@ export default memo(function ResultCard({ result, wasDetected }: Props) {
     <>
       <Revealed>
         <Panel testID="result">
-          <SourceNote phrase={result} wasDetected={wasDetected} />
           <AppText variant="smallStrong" tone="accent">
             {languageName(targetLang)}
           </AppText>
@@ -48,6 +47,7 @@ export default memo(function ResultCard({ result, wasDetected }: Props) {
           <Reading text={reading} />
           <Hairline />
           <ResultActions result={result} />
+          <SourceNote phrase={result} wasDetected={wasDetected} />
         </Panel>
       </Revealed>
       <ResultTools phrase={result} />

@@ -21,6 +21,7 @@ export default memo(function SourceNote({ phrase, wasDetected }: Props) {
   }
   return (
     <>
+      <Hairline />
       <Inline>
         <View style={styles.texts}>
           <AppText variant="smallStrong" tone="secondary">
@@ -36,7 +37,6 @@ export default memo(function SourceNote({ phrase, wasDetected }: Props) {
           />
         )}
       </Inline>
-      <Hairline />
     </>
   );
 });

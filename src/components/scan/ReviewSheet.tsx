@@ -51,10 +51,10 @@ export default memo(function ReviewSheet({ review }: Props) {
         onChangeText={edited => dispatch(editScanText(text, edited))}
         style={styles.text}
       />
-      {hasUnreadLines && <UnreadNotice />}
       <ScanPair />
       <View style={styles.result}>
         <ServerNotice engine="translate" />
+        {hasUnreadLines && <UnreadNotice />}
         <OutcomeView
           surface="scan"
           onTarget={target => dispatch(chooseScanPair({ target }))}

@@ -16,7 +16,7 @@ export default memo(function FlipCard({ isFlipped, children }: Props) {
   });
   return (
     <Animated.View
-      style={[styles.grow, { transform: [{ perspective: 1200 }, { rotateY }] }]}
+      style={[styles.grow, { transform: [{ perspective: 2400 }, { rotateY }] }]}
     >
       <Panel style={[styles.grow, styles.card]}>{children}</Panel>
     </Animated.View>

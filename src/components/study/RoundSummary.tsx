@@ -72,7 +72,7 @@ export default memo(function RoundSummary({ onBack }: Props) {
       <Scorecard
         share={reviews.length && 1 - missed.length / reviews.length}
         title="Round complete"
-        message={`${whatIsNext(due, missed.length, isPractice)} Your streak is ${countLabel(streak, 'day')}.`}
+        message={`${whatIsNext(due, missed.length, isPractice)}\nYour streak is ${countLabel(streak, 'day')}.`}
       >
         <Figures
           figures={[

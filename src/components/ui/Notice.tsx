@@ -40,7 +40,11 @@ export default memo(function Notice({
       <Inline aria-live="polite">
         <Icon glyph={glyph} tone={tone} size={16} />
         <View style={styles.texts}>
-          <AppText variant={detail ? 'smallStrong' : 'small'} tone={tone}>
+          <AppText
+            variant={detail ? 'smallStrong' : 'small'}
+            tone={tone}
+            tight={flush}
+          >
             {message}
           </AppText>
           {!!detail && (

@@ -20,6 +20,9 @@ import { useReducedMotion } from './motion';
 /** In a browser, content with no control can be scrolled by keyboard only if it takes focus. */
 const KEYBOARD_STOP = Platform.select({ web: 0 as const });
 
+/** Keeps one row above a revealed view in sight, which shows that the page has moved. */
+const LEAD_IN = 72;
+
 /** A browser has only the older name. */
 const focusedInput =
   TextInput.State.currentlyFocusedInput ??
@@ -44,7 +47,7 @@ export default memo(function Scroller({ children, style }: Props) {
     (view: View) =>
       view.measureLayout(content.current!, (_left, top, _width, height) => {
         const room = sight.current.height - height - space.md;
-        const y = top - Math.max(space.md, room);
+        const y = top - Math.max(LEAD_IN, room);
         if (y > sight.current.top && !focusedInput()) {
           scroller.current?.scrollTo({ y, animated });
         }

@@ -26,6 +26,7 @@ export default memo(function SearchBox({ label, value, onChange }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.6}
         style={styles.input}
       />
       {!!value && (

@@ -32,13 +32,14 @@ export default memo(function DictationStatus({
       ) : (
         <Spinner label={label} />
       )}
-      <AppText variant="strong" tone="accent" style={styles.label}>
+      <AppText variant="strong" tight tone="accent" style={styles.label}>
         {`${label}…`}
       </AppText>
       {phase === 'listening' && (
         <AppText
           role="timer"
           variant="small"
+          tight
           tone={isRunningOut ? 'danger' : 'secondary'}
           style={styles.timer}
         >

@@ -1,5 +1,6 @@
 import { memo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useAppSelector } from '../../store/hooks';
 import { AppText } from '../ui';
 
 interface Props {
@@ -9,6 +10,11 @@ interface Props {
 /** The words as they are recognised. They scroll, so that Stop stays under the thumb. */
 export default memo(function HeardText({ text }: Props) {
   const scroller = useRef<ScrollView>(null);
+  const hint = useAppSelector(({ dictation }) =>
+    dictation.current?.phase === 'transcribing'
+      ? 'One moment'
+      : 'Speak, then tap Stop',
+  );
   return (
     <ScrollView
       ref={scroller}
@@ -18,8 +24,8 @@ export default memo(function HeardText({ text }: Props) {
       }
       style={styles.window}
     >
-      <AppText variant="lead" tone={text ? 'text' : 'secondary'}>
-        {text || 'Speak, then tap Stop'}
+      <AppText variant="lead" tight tone={text ? 'text' : 'secondary'}>
+        {text || hint}
       </AppText>
     </ScrollView>
   );

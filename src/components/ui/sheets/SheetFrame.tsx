@@ -89,7 +89,7 @@ const useStyles = themedStyles(colors => ({
     borderTopRightRadius: corner.xl,
     backgroundColor: colors.card,
   },
-  tall: { height: '94%', maxHeight: '94%' },
+  tall: { height: '98%', maxHeight: '98%' },
   handle: {
     width: 36,
     height: 4,

@@ -39,7 +39,8 @@ function createSheets(open: (sheet: SheetRequest) => void) {
                   onPress();
                 }}
               >
-                {null}
+                {/* With no icon, the chevron shows that it can be tapped. */}
+                {item.glyph ? null : undefined}
               </Row>
             ))}
           </View>
