@@ -74,6 +74,11 @@ textarea {
   visibility: hidden;
 }
 
+/* It also leaves the other tabs under the current one, where the Tab key would reach them. */
+#app [aria-hidden='true']:has(button) {
+  visibility: hidden;
+}
+
 .strip {
   font:
     13px/19px Inter,
@@ -91,6 +96,7 @@ textarea {
     max-height: 60dvh;
     padding: 0 16px;
     overflow-y: auto;
+    scrollbar-width: thin;
     overflow-wrap: anywhere;
   }
 
