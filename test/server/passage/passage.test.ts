@@ -123,6 +123,11 @@ describe('the story', () => {
     ]);
   });
 
+  it('is begun again when its continuation adds nothing', async () => {
+    const stories = ['The end.', 'The end.', MIA.body];
+    expect((await write({ stories })).body).toBe(MIA.body);
+  });
+
   it('is begun again when in the wrong language', async () => {
     expect((await write({ stories: [SPANISH.body, MIA.body] })).body).toBe(
       MIA.body,

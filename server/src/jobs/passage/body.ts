@@ -19,7 +19,7 @@ import { withTopic } from './topics';
 
 const MIN_WORDS = 80;
 const MAX_WORDS = 150;
-const ROUNDS = 4;
+const ROUNDS = 6;
 /** Room for scripts that take many tokens a word; the word count stops the rest sooner. */
 const MAX_TOKENS = 1000;
 
@@ -66,7 +66,7 @@ export function bodyFault(body: string, lang: LanguageCode) {
   return length < MIN_WORDS || length > MAX_WORDS ? 'length' : undefined;
 }
 
-/** A short story is continued; one in the wrong language is begun again. */
+/** A short story is continued; one that is stuck, or in the wrong language, is begun again. */
 export async function writeBody(
   request: PassageRequest,
   { generator, signal, report }: Step,
@@ -91,7 +91,10 @@ export async function writeBody(
     if (!fault) {
       return body;
     }
-    if (fault === 'language') {
+    if (
+      fault === 'language' ||
+      foldedWords(body, lang).length === wordsBefore
+    ) {
       body = '';
     }
   }
