@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -33,18 +34,16 @@ function needFont(lang, { skip }) {
 const turned = async (lines, degrees) =>
   sharp(await renderSign(lines)).rotate(degrees, { background: '#fafafa' });
 
-const noise = (width, height, sigma) =>
-  sharp({
-    create: {
-      width,
-      height,
-      channels: 3,
-      background: 'grey',
-      noise: { type: 'gaussian', mean: 128, sigma },
-    },
-  })
+/** Grey with grain of up to `spread` levels each way, the same on every run. */
+function noise(width, height, spread) {
+  const grain = createHash('shake256', {
+    outputLength: width * height,
+  }).digest();
+  const levels = grain.map(byte => 128 + (byte / 128 - 1) * spread);
+  return sharp(levels, { raw: { width, height, channels: 1 } })
     .jpeg()
     .toBuffer();
+}
 
 function readsPlainSigns(read) {
   it.each([1, 3, 6, 8])('follows EXIF orientation %i', async orientation => {
@@ -100,14 +99,14 @@ function readsPlainSigns(read) {
   });
 
   it.each([
-    [1200, 900, 6],
+    [1200, 900, 10],
     [400, 300, 60],
     [1, 1, 6],
     [3000, 2, 30],
   ])(
     'finds nothing in noise of %i by %i pixels',
-    async (width, height, sigma) => {
-      expect(await read(noise(width, height, sigma))).toEqual({
+    async (width, height, spread) => {
+      expect(await read(noise(width, height, spread))).toEqual({
         text: '',
         unreadLines: 0,
       });
@@ -149,6 +148,7 @@ describeWith(['pip'], 'PP-OCR with tesseract.js', () => {
       undefined,
     ],
     ['English that looks Greek', 'ΕΞΟΔΟΣ\nEXIT', 'el'],
+    ['French that looks Vietnamese', "Le thé d'à côté", undefined],
     ['past a wrong hint', 'Выход в город', 'ko'],
   ])('reads %s', async ([, text, lang]) => {
     expect((await read(renderSign([text]), { lang })).text).toBe(text);

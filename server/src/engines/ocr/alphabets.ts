@@ -9,7 +9,7 @@ export interface Alphabet {
   script: Script;
   /** Only these languages, where the script has others. */
   only?: LanguageCode[];
-  /** A word is of this alphabet if it has one of these. */
+  /** Matches a word of this alphabet. */
   letters: RegExp;
   /** tesseract's data by language, for when PP-OCR has no reader of the script. */
   data: Partial<Record<LanguageCode, string>>;
@@ -43,7 +43,7 @@ function looksVietnamese(text: string) {
     text
       .normalize('NFD')
       .replace(/\p{M}/gu, '')
-      .match(/[a-zđ]+/gi) ?? [];
+      .match(/[a-zđ'’]+/gi) ?? [];
   const syllables = words.filter(word => VIETNAMESE_SYLLABLE.test(word));
   const hasAccents = /[àáâãèéêìíòóôõùúýăđĩũơư]/i.test(text);
   // Beside a figure, a word with no vowel is a unit.
@@ -118,7 +118,8 @@ export const OTHER_ALPHABETS: Alphabet[] = [
   {
     script: 'Latin',
     only: ['vi'],
-    letters: /[ơư\u1ea0-\u1ef9]/i,
+    // Its own vowels, in a word's first and only syllable.
+    letters: /^\P{L}*[b-dđghk-np-tvx]*[iouy]*[ơư\u1ea0-\u1ef9]/iu,
     data: { vi: 'vie' },
     passesFor: text => LATIN.letters.test(text),
     showsIn: looksVietnamese,

@@ -49,18 +49,18 @@ async function rightWayUp(boxes: Box[], scan: Scan) {
 
 /** Reads every box, however the camera was held. */
 export async function readLines(found: Box[], scan: Scan): Promise<Reading[]> {
-  const read = async (boxes: Box[]) =>
-    readOtherScripts(await readWithMain(boxes, scan), scan);
-
   const boxes: Box[] = [];
   for (const axis of byAxis(found)) {
     boxes.push(...(await rightWayUp(axis, scan)));
   }
-  const lines = await read(boxes);
+  const lines = await readOtherScripts(await readWithMain(boxes, scan), scan);
   if (sureShare(lines) > 0.5 || lines.some(provesUpright)) {
     return lines;
   }
   // The main reader can't tell which way up another script is.
-  const turned = await read(boxes.map(upsideDown));
+  const turned = await readOtherScripts(
+    await readWithMain(boxes.map(upsideDown), scan),
+    scan.hinted ? { ...scan, alphabets: [scan.hinted] } : scan,
+  );
   return sureShare(turned) > sureShare(lines) + 0.25 ? turned : lines;
 }

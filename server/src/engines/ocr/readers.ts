@@ -1,13 +1,17 @@
 import type { LanguageCode } from '@wayword/contract/languages';
-import { maxBy, memoize } from 'es-toolkit';
+import { maxBy, memoize, uniqBy } from 'es-toolkit';
 import { CJK, LATIN, OTHER_ALPHABETS, type Alphabet } from './alphabets';
 import type { PaddleFiles, ReaderFiles } from './models';
 import { openPaddleReader } from './paddle/reader';
 import { createTesseractReader } from './tesseract/reader';
 import type { LineReader, Reading } from './types';
-import { LEGIBLE, qualityOf } from './words';
+import { qualityOf, textOf } from './words';
 
-const FLAWLESS = 0.97;
+const FLAWLESS = 0.96;
+/** Under this quality the script is wrong, not just the language. */
+const RIGHT_SCRIPT = 0.78;
+/** What a script's commonest language is given over the others. */
+const HEAD_START = 0.015;
 
 /** For a language that is not known: each of a script's readers in turn, until one doubts no word. */
 const bestOf =
@@ -17,7 +21,7 @@ const bestOf =
     for (const read of readers) {
       const reading = await read(photo, box);
       readings.push(reading);
-      const isOtherScript = qualityOf(reading) < LEGIBLE;
+      const isOtherScript = qualityOf(reading) < RIGHT_SCRIPT;
       if (
         isOtherScript ||
         reading.words.every(word => word.confidence >= FLAWLESS)
@@ -25,7 +29,12 @@ const bestOf =
         break;
       }
     }
-    return maxBy(readings, qualityOf)!;
+    // A reader that only repeats an earlier one's words must not clear the doubt on them.
+    return maxBy(
+      uniqBy(readings, ({ words }) => textOf(words)),
+      reading =>
+        qualityOf(reading) + (reading === readings[0] ? HEAD_START : 0),
+    )!;
   };
 
 export type Readers = ReturnType<typeof createReaders>;

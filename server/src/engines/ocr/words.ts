@@ -17,9 +17,11 @@ export const letterCount = (text: string) => text.match(/\p{L}/gu)?.length ?? 0;
 export const qualityOf = (reading: Reading) =>
   confidenceOf(reading.words) * (1 - reading.skipped);
 
-/** The shorter a box, the worse it must read to count as a line, since icons read poorly too. */
-export const isPoorlyRead = (reading: Reading) =>
-  qualityOf(reading) < Math.min(0.86, (lengthOf(reading.box) - 1.2) / 2);
+/** Icons read poorly too, so a box must be longer than one to count, and a short one must read worse. */
+export function isPoorlyRead(reading: Reading) {
+  const length = lengthOf(reading.box);
+  return length > 1.4 && qualityOf(reading) < (length > 3 ? 0.86 : LEGIBLE);
+}
 
 /** How much of the lines' length is surely read. */
 export const sureShare = (lines: Reading[]) =>

@@ -44,7 +44,12 @@ export async function openPaddleFinder(
       .raw()
       .toBuffer({ resolveWithObject: true });
     const { scores } = await run({ ...info, data });
+    // The padding draws a grainy edge out into stripes, which pass for text.
+    const isInside = ({ x, y, height }: Box) =>
+      x + height / 4 < resize(area.width) &&
+      y + height / 4 < resize(area.height);
     return boxesIn(scores, info.width)
+      .filter(isInside)
       .map(box => scaled(box, 1 / scale))
       .map(box => ({ ...box, x: area.left + box.x, y: area.top + box.y }));
   }

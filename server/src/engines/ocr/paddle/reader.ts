@@ -4,7 +4,8 @@ import { parse } from 'yaml';
 import { lengthOf } from '../box';
 import type { ReaderFiles } from '../models';
 import { crop } from '../picture';
-import type { LineReader } from '../types';
+import type { Box, LineReader, Picture } from '../types';
+import { SURE, textOf } from '../words';
 import { decodeLine } from './decode';
 import { openModel } from './session';
 import { skippedShare } from './skipped';
@@ -14,6 +15,9 @@ const HEIGHT = 48;
 const WIDEST = 3200;
 /** Time goes by width, and a line reads as well a little narrower. */
 const SQUEEZE = 0.85;
+/** Type with more characters than this to a line height may need widening instead. */
+const CONDENSED = 3;
+const WIDEN = 1.3;
 
 /** Any of PP-OCR's recognisers: they differ only in weights and characters. */
 export async function openPaddleReader(
@@ -27,10 +31,10 @@ export async function openPaddleReader(
   const symbols: string[] = ['', ...config.PostProcess.character_dict, ' '];
   const run = await openModel(files.model, threads, PLANES);
 
-  return async (photo, box) => {
+  async function read(photo: Picture, box: Box, stretch: number) {
     const length = lengthOf(box);
     const width = clamp(
-      Math.round(length * HEIGHT * SQUEEZE),
+      Math.round(length * HEIGHT * stretch),
       HEIGHT / 2,
       WIDEST,
     );
@@ -49,5 +53,13 @@ export async function openPaddleReader(
       })),
       skipped: skippedShare(line, places, length),
     };
+  }
+
+  return async (photo, box) => {
+    const reading = await read(photo, box, SQUEEZE);
+    const isCondensed =
+      textOf(reading.words).length > lengthOf(box) * CONDENSED;
+    const isDoubted = reading.words.some(word => word.confidence < SURE);
+    return isCondensed && isDoubted ? read(photo, box, WIDEN) : reading;
   };
 }

@@ -21,7 +21,7 @@ export interface Attempt {
 
 /** The evidence that shows a script to be in the photo, and that which rules out the others. */
 export const CONVINCING = 0.84;
-export const CONCLUSIVE = 0.925;
+export const CONCLUSIVE = 0.9;
 const LUCK_OF_ONE_LETTER = 0.2;
 
 /** Reads each line as each alphabet, in a box `cropping` times as high. */

@@ -1,13 +1,7 @@
 import type { Alphabet } from '../alphabets';
 import type { Scan } from '../scan';
 import { LEGIBLE, qualityOf, SURE, textOf } from '../words';
-import {
-  attempt,
-  CONCLUSIVE,
-  CONVINCING,
-  type Attempt,
-  type Entry,
-} from './attempt';
+import { attempt, CONVINCING, type Attempt, type Entry } from './attempt';
 import { mendDoubtfulWords } from './mend';
 
 /** A second try crops closer, which often leaves out what spoiled the first. */
@@ -26,7 +20,7 @@ export async function reread(entries: Entry[], alphabet: Alphabet, scan: Scan) {
 
 function mayBeIn({ passesFor }: Alphabet, { main, best }: Entry) {
   if (best !== main) {
-    return qualityOf(best) < CONCLUSIVE;
+    return qualityOf(best) < SURE;
   }
   const text = textOf(main.words);
   return (

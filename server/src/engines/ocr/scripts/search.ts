@@ -1,4 +1,4 @@
-import { chunk, maxBy, partition, sortBy, sumBy, union } from 'es-toolkit';
+import { chunk, clamp, orderBy, partition, sortBy, union } from 'es-toolkit';
 import type { Alphabet } from '../alphabets';
 import { lengthOf } from '../box';
 import type { Scan } from '../scan';
@@ -18,6 +18,8 @@ import {
   type Entry,
 } from './attempt';
 import { reread } from './reread';
+
+const CLEAR_LEAD = 0.15;
 
 /**
  * Gives the lines that the main reader got wrong to the readers of other scripts:
@@ -67,8 +69,12 @@ const searchValue = ({ best }: Entry) =>
 /** The likeliest first, going by what the main reader made of the line. */
 function candidatesFor({ main, best }: Entry, untried: Alphabet[]) {
   const text = textOf(main.words);
+  const isHesitant = qualityOf(main) < 0.95 && letterCount(text) > 3;
   const shown = untried.filter(
-    ({ showsIn }) => best === main && showsIn?.(text),
+    ({ showsIn, passesFor, script }) =>
+      best === main &&
+      (showsIn?.(text) ||
+        (isHesitant && script !== 'Latin' && passesFor?.(text))),
   );
   if (!isPoorlyRead(best)) {
     return shown;
@@ -89,6 +95,10 @@ async function identify(entry: Entry, candidates: Alphabet[], scan: Scan) {
       break;
     }
   }
-  const convincing = attempts.filter(({ evidence }) => evidence >= CONVINCING);
-  return maxBy(convincing, ({ evidence }) => evidence)?.alphabet;
+  const [best, next] = orderBy(attempts, ['evidence'], ['desc']);
+  // Less will do where no other reader came close.
+  const needed = next
+    ? clamp(next.evidence + CLEAR_LEAD, 0.8, CONVINCING)
+    : CONVINCING;
+  return best && best.evidence >= needed ? best.alphabet : undefined;
 }

@@ -10,7 +10,7 @@ const HEIGHT = 40;
 const ABOVE = 10;
 const BESIDE = 6;
 /** Bare paper around the ink, as a share of the ink's height. */
-const MARGIN = { x: 0.1, y: 0.22 };
+const MARGIN = { x: 0.1, y: 0.18 };
 
 /**
  * A line's own ink and nothing else, since tesseract reads a frame, a piece of

@@ -41,9 +41,11 @@ function wordsOn(page: Page, placeOf: (x: number) => number): Word[] {
   const parts = (page.blocks ?? [])
     .flatMap(block => block.paragraphs)
     .flatMap(paragraph => paragraph.lines)
-    .flatMap(line => line.words);
+    .flatMap(({ words }) => words);
 
-  const words = (page.text.match(/\S+/g) ?? []).map(text => {
+  // In sans-serif type it takes the word "I" for a bar.
+  const line = page.text.replace(/\|(?= [a-z])/g, 'I');
+  const words = (line.match(/\S+/g) ?? []).map(text => {
     let length = 0;
     const last = parts.findIndex(
       part => (length += part.text.trim().length) >= text.length,
