@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import type * as NodeJieba from '@node-rs/jieba';
 import { memoize, once } from 'es-toolkit';
 import { Converter } from 'opencc-js';
+import { scoreByCharacters } from './detection/han';
 
 type ChineseCode = 'zh' | 'zh-Hant';
 
@@ -15,8 +16,12 @@ const converterTo = memoize((script: ChineseCode) =>
 );
 
 /** Changes the characters, never the wording. */
-export const toChineseScript = (text: string, script: ChineseCode): string =>
-  converterTo(script)(text);
+export function toChineseScript(text: string, script: ChineseCode): string {
+  const fit = scoreByCharacters(text);
+  // The scripts share characters that they use differently: converting again would turn 显著 into 显着.
+  const isInScript = fit(script) === 0 && fit('zh') !== fit('zh-Hant');
+  return isInScript ? text : converterTo(script)(text);
+}
 
 /** A run of Chinese characters, as one group. */
 export const CHINESE_RUN = /(\p{sc=Han}+)/gu;
