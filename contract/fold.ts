@@ -6,6 +6,16 @@ const DOTLESS_I: LanguageCode[] = ['tr', 'az'];
 /** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. Other scripts' marks are letters. */
 const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]/g;
 
+/** What Unicode does not take apart into a plain letter and a mark. */
+const TYPED_AS: Record<string, string> = {
+  ı: 'i',
+  đ: 'd',
+  ł: 'l',
+  ø: 'o',
+  ß: 'ss',
+  '’': "'",
+};
+
 /** Equal for texts that differ only in case or outer spaces. Accents count. */
 export function foldCase(text: string, lang: LanguageCode) {
   const composed = text.trim().normalize('NFC');
@@ -23,5 +33,4 @@ export const foldForSearch = (text: string) =>
     .toLowerCase()
     .normalize('NFKD')
     .replace(OPTIONAL_MARKS, '')
-    .replace(/ı/g, 'i')
-    .replace(/’/g, "'");
+    .replace(/[ıđłøß’]/g, letter => TYPED_AS[letter] ?? letter);

@@ -44,11 +44,9 @@ test('case folds by the language, and keeps accents', () => {
 });
 
 test('search ignores accents, but not the marks that make another letter', () => {
-  expect(['İlaç', 'Işık', 'Tiếng Việt'].map(foldForSearch)).toEqual([
-    'ilac',
-    'isik',
-    'tieng viet',
-  ]);
+  expect(
+    ['İlaç', 'Işık', 'Tiếng Việt', 'Đà Nẵng', 'Straße'].map(foldForSearch),
+  ).toEqual(['ilac', 'isik', 'tieng viet', 'da nang', 'strasse']);
   expect(foldForSearch('ข้าว')).not.toBe(foldForSearch('ขาว'));
 });
 
