@@ -11,6 +11,21 @@ export const MODELS = [
   },
 ];
 
+/** The word lists that language detection uses. */
+export const WORD_LISTS = [
+  { name: 'FrequencyWords', licence: 'CC-BY-SA-4.0', owner: 'Hermit Dave' },
+  {
+    name: 'Wiktionary frequency lists',
+    licence: 'CC-BY-SA-4.0',
+    owner: 'Wiktionary contributors',
+  },
+  {
+    name: 'OpenSubtitles word counts',
+    licence: 'ODC-By-1.0',
+    owner: 'OPUS, Helsinki-NLP',
+  },
+];
+
 /** The main ones that Gradle and CocoaPods link in. */
 export const NATIVE_LIBRARIES = [
   {
