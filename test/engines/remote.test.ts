@@ -5,7 +5,8 @@ import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { tutorSource } from '../../server/src/engines/language/sources';
 import { createModelStore } from '../../server/src/models/store';
 import { testTutorFile } from '../models/tutor';
-import { describeWith, findProgram } from '../support/prerequisites';
+import { findProgram } from '../support/findProgram';
+import { describeWith } from '../support/prerequisites';
 import { behavesAsChatModel, generatorFrom, user } from './generatorSupport';
 
 async function freePort() {

@@ -2,7 +2,7 @@ import { fakeBackend } from './backend';
 import { fakeCapture } from './capture';
 import { fakeDocuments } from './documents';
 
-export const voice = (locale, more = {}) => ({
+const voice = (locale, more = {}) => ({
   id: locale,
   locale,
   worksOffline: true,

@@ -1,8 +1,6 @@
 import { describe, it } from 'vitest';
 import { findProgram, type Prerequisite } from './findProgram';
 
-export { findProgram };
-
 /** A suite that is skipped by name where a program is missing, and fails for that in CI. */
 export function describeWith(
   needs: Prerequisite[],

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { findProgram } from './prerequisites';
+import { findProgram } from './findProgram';
 
 const HEADER_BYTES = 44;
 

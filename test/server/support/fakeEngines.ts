@@ -9,7 +9,7 @@ const CANNED_SPANISH = {
 
 export const cannedSpanish = text => CANNED_SPANISH[text] ?? 'Buenos días.';
 
-export const sourceOf = (model, engine) => ({
+const sourceOf = (model, engine) => ({
   model,
   prepare: async () => ({
     load: async () => ({ dispose: async () => {}, ...engine }),
@@ -43,7 +43,7 @@ export const fakeTutor = (write = cannedLesson) =>
 export const fakeReader = (read = async () => ({ text: 'SALIDA' })) =>
   sourceOf('Canned reader', { read });
 
-export const fakeTranscriber = (
+const fakeTranscriber = (
   transcribe = async () => ({ text: 'One ticket', detectedLang: 'en' }),
 ) => sourceOf('Canned transcriber', { transcribe });
 

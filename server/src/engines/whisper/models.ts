@@ -3,7 +3,7 @@ import type { ModelFile } from '../../models/types';
 type Pin = Pick<ModelFile, 'bytes' | 'sha256'>;
 
 /** One of OpenAI's multilingual models. */
-export interface WhisperModel extends Pick<ModelFile, 'repo' | 'revision'> {
+interface WhisperModel extends Pick<ModelFile, 'repo' | 'revision'> {
   weights: Pin;
   config: Pin;
   generation: Pin;

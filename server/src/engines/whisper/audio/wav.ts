@@ -28,7 +28,7 @@ const SAMPLE_READERS: Record<number, Record<number, SampleReader>> = {
   },
 };
 
-export interface Wav {
+interface Wav {
   rate: number;
   seconds: number;
   /** The mean of the channels. Only this reads the samples. */
